@@ -9,7 +9,7 @@ import {
 } from '../money/kopecks';
 import type { AccountSummary } from './accountSummary';
 import { calculateBalance } from './balance';
-import { closePeriod } from './closing';
+import { closePeriod, isFinallyClosed } from './closing';
 import type { PendingSettlement } from './ledgerState';
 
 export interface PayDateForecast {
@@ -45,6 +45,11 @@ function toPayDateForecast(pending: PendingSettlement): PayDateForecast {
   };
 }
 
+function hasAmountsToClose(employment: Employment): boolean {
+  if (isFinallyClosed(employment)) return false;
+  return Object.keys(employment.open_days).length > 0 || employment.refund_due_kopecks > 0;
+}
+
 /**
  * Closes every reported day as the scheduled closes will. The withdrawal in flight and
  * `plannedTotalKopecks`, the amount plus the fee of a withdrawal being entered, count as paid.
@@ -58,7 +63,7 @@ export function forecastPayDates(
     debt_kopecks: addKopecks(employment.debt_kopecks, balance.inFlightKopecks, plannedTotalKopecks),
     withdrawal_in_flight: null,
   };
-  while (Object.keys(projected.open_days).length > 0 || projected.refund_due_kopecks > 0) {
+  while (hasAmountsToClose(projected)) {
     projected = closePeriod(projected, employer, projected.period_end).employment;
   }
   return {
