@@ -1,0 +1,75 @@
+import { setEmploymentUser } from '@poluchka/domain';
+import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
+import type { Transaction } from 'firebase-admin/firestore';
+import { createRefusal, requireActiveUser } from '../platform/callable';
+import {
+  getAuditEvents,
+  getEmployments,
+  getInterestRequests,
+  getUsers,
+} from '../platform/collections';
+import type { ServerContext } from '../platform/serverContext';
+import { hasWithdrawalWithStatus, queryUserCards } from './accountQueries';
+
+export interface AccountContext extends ServerContext {
+  auth: Auth;
+}
+
+async function anonymizeUser(
+  context: ServerContext,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const { firestore } = context;
+  const userSnapshot = await transaction.get(getUsers(firestore).doc(userId));
+  if (userSnapshot.data()?.status === 'deleted') return;
+  requireActiveUser(userSnapshot);
+
+  const [hasWithdrawalInFlight, employments, cards, interestRequests] = await Promise.all([
+    hasWithdrawalWithStatus(firestore, transaction, userId, ['requested', 'processing']),
+    transaction.get(getEmployments(firestore).where('user_id', '==', userId)),
+    transaction.get(queryUserCards(firestore, userId)),
+    transaction.get(getInterestRequests(firestore).where('user_id', '==', userId)),
+  ]);
+  if (hasWithdrawalInFlight) {
+    throw createRefusal(
+      { code: 'withdrawal_in_flight' },
+      `uid=${userId} has a withdrawal with status=requested or status=processing`,
+    );
+  }
+
+  for (const snapshot of employments.docs) {
+    transaction.set(snapshot.ref, setEmploymentUser(snapshot.data(), null));
+  }
+  for (const snapshot of [...cards.docs, ...interestRequests.docs]) {
+    transaction.delete(snapshot.ref);
+  }
+  transaction.update(userSnapshot.ref, {
+    status: 'deleted',
+    phone: null,
+    full_name: null,
+    birth_date: null,
+    employment_id: null,
+    previous_employment_ids: [],
+  });
+  transaction.create(getAuditEvents(firestore).doc(), {
+    action: 'delete-account',
+    actor: userId,
+    subject_id: userId,
+    details: { employment_ids: employments.docs.map(({ id }) => id) },
+    created_at: context.clock(),
+  });
+}
+
+/** A repeated call completes a deletion that was interrupted between Firestore and Auth. */
+export async function deleteAccount(context: AccountContext, userId: string): Promise<void> {
+  await context.firestore.runTransaction((transaction) =>
+    anonymizeUser(context, transaction, userId),
+  );
+  try {
+    // Deleting the Auth user revokes its refresh tokens.
+    await context.auth.deleteUser(userId);
+  } catch (error) {
+    if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
+  }
+}
