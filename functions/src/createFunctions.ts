@@ -1,0 +1,47 @@
+import { FUNCTIONS_REGION } from '@poluchka/domain';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { GlobalOptions } from 'firebase-functions/options';
+import { createAccountFunctions } from './accounts/accountFunctions';
+import { createAuthFunctions } from './auth/authFunctions';
+import { createEmploymentFunctions } from './employments/employmentFunctions';
+import type { PayoutProcessor } from './gateways/PayoutProcessor';
+import type { SmsGateway } from './gateways/SmsGateway';
+import { createPayrollFunctions } from './payroll/payrollFunctions';
+import type { Clock, ServerContext } from './platform/serverContext';
+import { createWithdrawalFunctions } from './withdrawals/withdrawalFunctions';
+
+export interface FunctionsDependencies {
+  clock: Clock;
+  smsGateway: SmsGateway;
+  payoutProcessor: PayoutProcessor;
+  /** Returns the HMAC key of sign-in codes. A secret is readable only while a request runs. */
+  getLoginCodeSecret(): string;
+}
+
+/** The secrets that the dependencies read, by the capability whose functions call them. */
+export type SecretBindings = Partial<Record<'auth' | 'withdrawals', GlobalOptions['secrets']>>;
+
+export type FunctionsContext = ServerContext & FunctionsDependencies & { auth: Auth };
+
+export type CloudFunctions = ReturnType<typeof createAuthFunctions> &
+  ReturnType<typeof createEmploymentFunctions> &
+  ReturnType<typeof createAccountFunctions> &
+  ReturnType<typeof createWithdrawalFunctions> &
+  ReturnType<typeof createPayrollFunctions>;
+
+/** Defines every function on the default Firebase app, which the entry point initializes. */
+export function createFunctions(
+  dependencies: FunctionsDependencies,
+  secrets: SecretBindings = {},
+): CloudFunctions {
+  const context: FunctionsContext = { ...dependencies, firestore: getFirestore(), auth: getAuth() };
+  const region = FUNCTIONS_REGION;
+  return {
+    ...createAuthFunctions(context, { region, secrets: secrets.auth ?? [] }),
+    ...createEmploymentFunctions(context, { region }),
+    ...createAccountFunctions(context, { region }),
+    ...createWithdrawalFunctions(context, { region, secrets: secrets.withdrawals ?? [] }),
+    ...createPayrollFunctions(context, { region }),
+  };
+}
