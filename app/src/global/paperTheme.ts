@@ -1,0 +1,27 @@
+import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { colors, radii } from './theme';
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  roundness: radii.control,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.primary,
+    onPrimary: colors.onPrimary,
+    primaryContainer: colors.primaryTint,
+    onPrimaryContainer: colors.primary,
+    secondary: colors.primary,
+    secondaryContainer: colors.primaryTint,
+    onSecondaryContainer: colors.primary,
+    background: colors.background,
+    onBackground: colors.text,
+    surface: colors.surface,
+    onSurface: colors.text,
+    surfaceVariant: colors.primaryTint,
+    onSurfaceVariant: colors.textSecondary,
+    outline: colors.outline,
+    outlineVariant: colors.divider,
+    error: colors.danger,
+    backdrop: colors.scrim,
+  },
+};
