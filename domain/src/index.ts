@@ -1,4 +1,5 @@
 export * from './accounts/cardHold';
+export * from './accounts/employmentIds';
 export * from './accounts/personalLimit';
 export * from './calendar/calendarDate';
 export * from './calendar/durations';
@@ -44,3 +45,6 @@ export * from './transactions/recordPages';
 export * from './transactions/sourceRecords';
 export * from './transactions/transaction';
 export * from './statement/statementForm';
+export * from './transactions/transactionCategory';
+export * from './calendar/numericDate';
+export * from './transactions/transactionAmounts';

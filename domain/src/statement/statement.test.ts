@@ -5,8 +5,9 @@ import {
   createWithdrawalRecord,
 } from '../../../test/fixtures/sourceRecords';
 import { listDates } from '../calendar/calendarDate';
+import { formatNumericDate } from '../calendar/numericDate';
 import { createStatement } from './statement';
-import { createStatementFormSchema, formatNumericDate } from './statementForm';
+import { createStatementFormSchema } from './statementForm';
 import { findStatementRangeError, getPresetRange, STATEMENT_PRESETS } from './statementRange';
 
 describe('the range form', () => {

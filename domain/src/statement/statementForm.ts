@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { calendarDateSchema, type CalendarDate } from '../calendar/calendarDate';
+import type { CalendarDate } from '../calendar/calendarDate';
+import { parseNumericDate } from '../calendar/numericDate';
 import {
   findStatementRangeError,
   type DateRange,
@@ -7,17 +8,6 @@ import {
 } from './statementRange';
 
 export type StatementFormValues = Record<keyof DateRange, string>;
-
-/** Returns `DD.MM.YYYY`, the form used in Russian documents. */
-export function formatNumericDate(date: CalendarDate): string {
-  return date.split('-').reverse().join('.');
-}
-
-/** Parses `DD.MM.YYYY`. Returns null for other text, or a day that does not exist. */
-export function parseNumericDate(text: string): CalendarDate | null {
-  const isoText = /^\d{2}\.\d{2}\.\d{4}$/.test(text) ? text.split('.').reverse().join('-') : '';
-  return calendarDateSchema.safeParse(isoText).data ?? null;
-}
 
 const dateFieldSchema = z.string().transform((text, context) => {
   const date = parseNumericDate(text);
