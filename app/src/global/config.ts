@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
 import type { FirebaseOptions } from 'firebase/app';
 
+export const APP_VERSION = Constants.expoConfig?.version ?? '';
+
 export interface AppConfig {
   firebaseOptions: FirebaseOptions;
   sentryDsn: string | undefined;

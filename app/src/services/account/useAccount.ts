@@ -1,15 +1,21 @@
 import {
+  listEmploymentIds,
   reserveWithdrawal,
   summarizeAccount,
   type AccountSummary,
   type Employment,
 } from '@poluchka/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useNow } from '../clock/useNow';
 import { useFirestore } from '../firebase/useFirestore';
 import { ACCOUNT_KEY } from '../query/queryKeys';
-import { useLiveQuery } from '../query/useLiveQuery';
+import { createLiveQueryOptions } from '../query/useLiveQuery';
 import { useSession } from '../session/useSession';
 import { subscribeToAccount, type AccountDocuments } from './subscribeToAccount';
 
@@ -29,12 +35,11 @@ function reserveNextWithdrawal({ employment, nextWithdrawal }: AccountDocuments)
   return reserveWithdrawal(employment, { withdrawal_id: id, amount_kopecks, fee_kopecks });
 }
 
-/** Returns the live account of `employmentId`, by default the current employment of the user. */
-export function useAccount(employmentId?: string): UseQueryResult<Account> {
+type AccountQueryOptions = UseQueryOptions<AccountDocuments, Error, Account>;
+
+function useAccountQueryFactory(): (employmentId: string | null) => AccountQueryOptions {
   const firestore = useFirestore();
-  const session = useSession();
   const now = useNow();
-  const id = employmentId ?? session.employmentId;
 
   const selectAccount = useCallback(
     (documents: AccountDocuments): Account => ({
@@ -45,9 +50,24 @@ export function useAccount(employmentId?: string): UseQueryResult<Account> {
     [now],
   );
 
-  return useLiveQuery(
-    [ACCOUNT_KEY, id],
-    id === null ? null : (observer) => subscribeToAccount(firestore, id, observer),
-    selectAccount,
-  );
+  return (id) =>
+    createLiveQueryOptions(
+      [ACCOUNT_KEY, id],
+      id === null ? null : (observer) => subscribeToAccount(firestore, id, observer),
+      selectAccount,
+    );
+}
+
+/** Returns the live account of `employmentId`, by default the current employment of the user. */
+export function useAccount(employmentId?: string): UseQueryResult<Account> {
+  const createQueryOptions = useAccountQueryFactory();
+  const session = useSession();
+  return useQuery(createQueryOptions(employmentId ?? session.employmentId));
+}
+
+/** Returns the live accounts of the current and all previous employments. */
+export function useAllAccounts(): UseQueryResult<Account>[] {
+  const createQueryOptions = useAccountQueryFactory();
+  const { user } = useSession();
+  return useQueries({ queries: (user ? listEmploymentIds(user) : []).map(createQueryOptions) });
 }

@@ -1,9 +1,10 @@
+import type { Language } from '@poluchka/domain';
 import { useStore } from 'zustand';
 import { createPersistentStore } from '../storage/createPersistentStore';
 
 export interface Preferences {
   /** Null selects the language of the device. */
-  language: 'ru' | 'en' | null;
+  language: Language | null;
   areAmountsHidden: boolean;
   isAppLockEnabled: boolean;
 }

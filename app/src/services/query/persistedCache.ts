@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
+import { APP_VERSION } from '../../global/config';
 import { deserializeCache, serializeCache } from './cacheSerialization';
 
 const CACHE_KEY_PREFIX = 'queryCache.';
@@ -27,7 +27,7 @@ export function createPersistOptions(
       serialize: serializeCache,
       deserialize: deserializeCache,
     }),
-    buster: `${CACHE_FORMAT_VERSION}/${Constants.expoConfig?.version}`,
+    buster: `${CACHE_FORMAT_VERSION}/${APP_VERSION}`,
     maxAge: Infinity,
     dehydrateOptions: {
       // The default omits a query whose latest refetch failed, which is every query when offline.

@@ -4,6 +4,7 @@ import {
   type Query,
   type QueryFunctionContext,
   type QueryKey,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { applyTimeout } from '../firebase/requestTimeout';
@@ -61,12 +62,12 @@ function getRefetchPolicy(query: Pick<Query, 'queryHash'>): 'always' | false {
  * A query that a server subscription keeps current. `refetch` subscribes again, which takes a round
  * trip. A null `subscribe` disables the query. `queryKey` must identify what `subscribe` listens to.
  */
-export function useLiveQuery<Value, Selected = Value>(
+export function createLiveQueryOptions<Value, Selected = Value>(
   queryKey: QueryKey,
   subscribe: Subscribe<Value> | null,
   select?: (value: Value) => Selected,
-): UseQueryResult<Selected> {
-  return useQuery<Value, Error, Selected>({
+): UseQueryOptions<Value, Error, Selected> {
+  return {
     queryKey,
     select,
     queryFn: subscribe
@@ -76,5 +77,11 @@ export function useLiveQuery<Value, Selected = Value>(
     refetchOnMount: getRefetchPolicy,
     refetchOnReconnect: getRefetchPolicy,
     refetchOnWindowFocus: getRefetchPolicy,
-  });
+  };
+}
+
+export function useLiveQuery<Value, Selected = Value>(
+  ...parameters: Parameters<typeof createLiveQueryOptions<Value, Selected>>
+): UseQueryResult<Selected> {
+  return useQuery(createLiveQueryOptions(...parameters));
 }

@@ -1,4 +1,4 @@
-import type { User } from '@poluchka/domain';
+import { listEmploymentIds, type User } from '@poluchka/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
@@ -9,7 +9,7 @@ export function useLostEmploymentCleanup(user: User | null): void {
 
   useEffect(() => {
     if (!user) return;
-    const ids = [user.employment_id, ...user.previous_employment_ids].filter((id) => id !== null);
+    const ids = listEmploymentIds(user);
     const lostIds = knownIds.current.filter((id) => !ids.includes(id));
     knownIds.current = ids;
     if (lostIds.length === 0) return;

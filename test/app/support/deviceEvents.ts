@@ -1,0 +1,49 @@
+import { beforeEach, jest } from '@jest/globals';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+import { AppState, BackHandler, type AppStateStatus } from 'react-native';
+import { advanceTime } from './renderApp';
+
+type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
+
+const appStateListeners = new Set<(status: AppStateStatus) => void>();
+const backListeners = new Set<BackListener>();
+const networkListeners = new Set<(state: NetInfoState) => void>();
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
+  listeners.add(listener);
+  return { remove: () => void listeners.delete(listener) };
+}
+
+beforeEach(() => {
+  jest
+    .spyOn(AppState, 'addEventListener')
+    .mockImplementation((_type, listener) => addListener(appStateListeners, listener));
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_type, listener) => addListener(backListeners, listener));
+  jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+  jest
+    .mocked(NetInfo.addEventListener)
+    .mockImplementation((listener) => addListener(networkListeners, listener).remove);
+});
+
+export async function setAppState(status: AppStateStatus) {
+  await act(async () => appStateListeners.forEach((listener) => listener(status)));
+}
+
+export async function setNetworkConnected(isConnected: boolean) {
+  act(() => networkListeners.forEach((listener) => listener({ isConnected } as NetInfoState)));
+  await advanceTime();
+}
+
+/** Calls the listeners from the newest, as Android does. False means that the app would close. */
+export async function pressBackButton() {
+  let isHandled = false;
+  act(() => {
+    const event = { type: 'hardwareBackPress', timeStamp: 0 };
+    isHandled = [...backListeners].reverse().some((listener) => listener(event));
+  });
+  await advanceTime();
+  return isHandled;
+}
