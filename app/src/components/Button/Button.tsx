@@ -14,7 +14,9 @@ import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
 
-export type ButtonVariant = 'primary' | 'destructive' | 'outlined' | 'text' | 'destructiveText';
+/** `accent` is only for a navy background. */
+export type ButtonVariant =
+  'primary' | 'accent' | 'destructive' | 'outlined' | 'text' | 'destructiveText';
 
 interface Appearance {
   labelColor: ColorName;
@@ -28,6 +30,7 @@ const APPEARANCES: Record<ButtonVariant, Appearance> = {
     gradient: gradients.button,
     container: { backgroundColor: colors.primary, ...shadows.button },
   },
+  accent: { labelColor: 'primary', container: { backgroundColor: colors.accent } },
   destructive: {
     labelColor: 'onPrimary',
     gradient: gradients.destructive,
@@ -44,6 +47,12 @@ const APPEARANCES: Record<ButtonVariant, Appearance> = {
 function getAppearance(variant: ButtonVariant, isDisabled: boolean): Appearance {
   const appearance = APPEARANCES[variant];
   if (!isDisabled) return appearance;
+  if (variant === 'accent') {
+    return {
+      labelColor: 'onPrimarySecondary',
+      container: { backgroundColor: colors.onPrimaryOverlay },
+    };
+  }
   return {
     labelColor: 'onDisabled',
     container: appearance.container && { backgroundColor: colors.disabled },
