@@ -55,12 +55,7 @@ export function Dialog({
         { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.xl },
       ]}
     >
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={[styles.dialog, entranceStyle]}
-      >
+      <Animated.View role="dialog" aria-label={title} style={[styles.dialog, entranceStyle]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content} tabIndex={0}>
           {animation && <Animation name={animation} size={88} />}
           <AppText role="heading" variant="title" color="primary" align="center">

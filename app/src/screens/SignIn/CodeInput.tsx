@@ -43,7 +43,8 @@ export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps)
         keyboardType="number-pad"
         autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
         autoFocus
-        caretHidden
+        // On Android, `caretHidden` would also disable the paste menu.
+        selectionColor="transparent"
         style={styles.input}
       />
     </View>

@@ -28,14 +28,18 @@ export function useInterestRequest(inn: string): InterestRequestState {
     // Unlike `setDoc`, a transaction fails offline, and it makes a repeated request a no-op.
     mutationFn: () =>
       applyTimeout(
-        runTransaction(firestore, async (transaction) => {
-          if ((await transaction.get(reference)).exists()) return;
-          transaction.set(reference, {
-            user_id: userId,
-            employer_inn: inn,
-            created_at: serverTimestamp(),
-          });
-        }),
+        runTransaction(
+          firestore,
+          async (transaction) => {
+            if ((await transaction.get(reference)).exists()) return;
+            transaction.set(reference, {
+              user_id: userId,
+              employer_inn: inn,
+              created_at: serverTimestamp(),
+            });
+          },
+          { maxAttempts: 2 },
+        ),
       ),
   });
 
