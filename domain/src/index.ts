@@ -48,3 +48,6 @@ export * from './statement/statementForm';
 export * from './transactions/transactionCategory';
 export * from './calendar/numericDate';
 export * from './transactions/transactionAmounts';
+export * from './insights/analytics';
+export * from './insights/deductions';
+export * from './insights/earningsCalendar';

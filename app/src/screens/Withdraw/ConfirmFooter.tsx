@@ -1,0 +1,67 @@
+import { addKopecks } from '@poluchka/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { useFormatters } from '../../global/i18n/useFormatters';
+import type { SavedCard } from '../../services/cards/cardWrites';
+import { useCardDescription } from '../../services/cards/useCardDescription';
+import { useConnectivity } from '../../services/network/useConnectivity';
+import { useEnteredAmount, type AmountFormProps } from './amountForm';
+
+interface ConfirmFooterProps extends AmountFormProps {
+  /** Null while the cards are loading, and when there are none. */
+  card: SavedCard | null;
+  hasNoCards: boolean;
+  isSending: boolean;
+  onAddCard: () => void;
+  onConfirm: () => void;
+}
+
+/** The main button, below either the cost of the withdrawal or the reason that blocks it. */
+export function ConfirmFooter({
+  account,
+  form,
+  card,
+  hasNoCards,
+  isSending,
+  onAddCard,
+  onConfirm,
+}: ConfirmFooterProps): ReactElement {
+  const { t } = useTranslation(['withdraw', 'cards', 'home']);
+  const { formatVisibleMoney } = useFormatters();
+  const { isOffline } = useConnectivity();
+  const describeCard = useCardDescription(account);
+  const { amountKopecks, errorCode } = useEnteredAmount({ account, form });
+  const feeKopecks = account.employer.fee_fixed_kopecks;
+  const fee = formatVisibleMoney(feeKopecks);
+
+  function getBlockingReason(): string | null {
+    if (isSending) return null;
+    if (isOffline) return t('home:offline');
+    if (hasNoCards) return null;
+    if (!card) return t('footer.cardsNotLoaded');
+    if (describeCard(card).holdText) return t('cards:hold.message');
+    return errorCode ? t('footer.invalidAmount') : null;
+  }
+
+  const blockingReason = getBlockingReason();
+  const costText =
+    amountKopecks === null
+      ? t('footer.fee', { fee })
+      : t('footer.cost', { fee, total: formatVisibleMoney(addKopecks(amountKopecks, feeKopecks)) });
+
+  return (
+    <>
+      <AppText variant="caption" align="center" testID="confirm-caption">
+        {blockingReason ?? costText}
+      </AppText>
+      <Button
+        label={hasNoCards ? t('cards:add') : t('confirm')}
+        isDisabled={blockingReason !== null}
+        isLoading={isSending}
+        onPress={hasNoCards ? onAddCard : onConfirm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  createAmountInputSchema,
+  formatAmountInput,
+  getAmountOptions,
+  validateAmountInput,
+  type AmountInputErrorCode,
+  type Kopecks,
+} from '@poluchka/domain';
+import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod';
+import { useFormatters } from '../../global/i18n/useFormatters';
+import type { Account } from '../../services/account/useAccount';
+
+export type AmountForm = UseFormReturn<{ amount: string }, unknown, { amount: Kopecks }>;
+
+export interface AmountFormProps {
+  account: Account;
+  form: AmountForm;
+}
+
+interface EnteredAmount {
+  text: string;
+  /** Null unless the amount can be withdrawn. */
+  amountKopecks: Kopecks | null;
+  /** The error to display, or null. */
+  errorCode: AmountInputErrorCode | null;
+}
+
+/** Further typing can correct these errors, so they appear only after a blur or a submit. */
+const INCOMPLETE_INPUT_CODES: AmountInputErrorCode[] = [
+  'required',
+  'below_minimum',
+  'invalid_amount',
+];
+
+export function useAmountForm(account: Account): AmountForm {
+  const { language } = useFormatters();
+  const { initialKopecks } = getAmountOptions(account);
+  return useForm({
+    resolver: zodResolver(z.object({ amount: createAmountInputSchema(account) })),
+    defaultValues: {
+      amount: initialKopecks === null ? '' : formatAmountInput(initialKopecks, language),
+    },
+  });
+}
+
+/**
+ * Subscribes only the calling component to the field. The text is validated on each render, so the
+ * result also follows the live balance.
+ */
+export function useEnteredAmount({ account, form: { control } }: AmountFormProps): EnteredAmount {
+  const text = useWatch({ control, name: 'amount' });
+  const { isSubmitted, touchedFields } = useFormState({ control });
+  const result = validateAmountInput(account, text);
+  if (result.isValid) return { text, amountKopecks: result.kopecks, errorCode: null };
+  const isErrorVisible =
+    isSubmitted || touchedFields.amount || !INCOMPLETE_INPUT_CODES.includes(result.code);
+  return { text, amountKopecks: null, errorCode: isErrorVisible ? result.code : null };
+}
