@@ -24,6 +24,7 @@ export default defineConfig({
         test: {
           name: 'bundles',
           include: ['test/bundles/**/*.test.ts'],
+          env: { METADATA_SERVER_DETECTION: 'none' },
           testTimeout: 300_000,
           hookTimeout: 900_000,
         },

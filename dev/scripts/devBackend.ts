@@ -1,23 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { formatPhone, MINUTE_MS, SECOND_MS } from '@poluchka/domain';
-import { context as createBuildContext } from 'esbuild';
-import { getBuildOptions } from '../../functions/scripts/functionsBundle';
 import { closeDuePeriods } from '../../functions/src/payroll/closeDuePeriods';
 import { reconcileWithdrawals } from '../../functions/src/withdrawals/reconcileWithdrawals';
 import { SMS_OUTBOX_PATH } from '../../test/fakes/fakeSmsGateway';
 import { createTestBackend, type TestBackend } from '../../test/support/testBackend';
 import { DEV_PROJECT_ID } from '../emulatorConfig';
 import { seedBackend } from '../seed/seedBackend';
-import { DEV_FUNCTIONS_ENTRY, startEmulators, type Emulators } from './emulators';
+import { startEmulators, type EmulatorOptions, type Emulators } from './emulators';
 
 const RECONCILIATION_INTERVAL_MS = 2 * SECOND_MS;
 const CLOSING_INTERVAL_MS = 5 * MINUTE_MS;
-
-interface DevBackendOptions {
-  portOffset: number;
-  lanAddress: string | undefined;
-  isWatching: boolean;
-}
 
 function printLoginCodes({ firestore }: TestBackend): void {
   firestore.collection(SMS_OUTBOX_PATH).onSnapshot((snapshot) => {
@@ -40,20 +32,15 @@ async function scheduleHandler(
 }
 
 /** Starts and seeds the emulators. Returns them with the API key of the seeded employer. */
-export async function startDevBackend({
-  isWatching,
-  ...emulatorOptions
-}: DevBackendOptions): Promise<{ emulators: Emulators; apiKey: string }> {
-  const emulators = await startEmulators({ ...emulatorOptions, isLogVisible: true });
+export async function startDevBackend(
+  options: EmulatorOptions,
+): Promise<{ emulators: Emulators; apiKey: string }> {
+  const emulators = await startEmulators({ ...options, isLogVisible: true });
   console.log('Seeding the emulators…');
   const backend = createTestBackend({ projectId: DEV_PROJECT_ID });
   const { employer } = await seedBackend(backend);
   printLoginCodes(backend);
   void scheduleHandler(() => reconcileWithdrawals(backend), RECONCILIATION_INTERVAL_MS);
   void scheduleHandler(() => closeDuePeriods(backend), CLOSING_INTERVAL_MS);
-  if (isWatching) {
-    const buildOptions = getBuildOptions(DEV_FUNCTIONS_ENTRY, emulators.functionsDirectory);
-    await (await createBuildContext(buildOptions)).watch();
-  }
   return { emulators, apiKey: employer.apiKey };
 }

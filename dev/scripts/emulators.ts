@@ -22,12 +22,12 @@ export interface EmulatorOptions {
   lanAddress?: string;
   /** Prints the logs of the functions. They are always in firebase-debug.log. */
   isLogVisible?: boolean;
+  /** Rebuilds and reloads the functions when their source changes. */
+  isWatching?: boolean;
 }
 
 export interface Emulators extends ManagedProcess {
   portOffset: number;
-  /** The Functions emulator reloads when the bundle in this directory changes. */
-  functionsDirectory: string;
 }
 
 /** Returns the variables that connect the Admin SDK and `getFunctionUrl` to the emulators. */
@@ -86,13 +86,15 @@ export async function startEmulators({
   functionsEntry = DEV_FUNCTIONS_ENTRY,
   lanAddress,
   isLogVisible = false,
+  isWatching = false,
 }: EmulatorOptions): Promise<Emulators> {
   requireEmulatorTools();
   const listeners = await resolveListeners(lanAddress ? '0.0.0.0' : LOOPBACK_HOST, portOffset);
   console.error('Starting the Firebase emulators…');
   const source = path.join(firebaseConfig.functions.source, String(portOffset));
   const functionsDirectory = path.join(ROOT_DIRECTORY, source);
-  if (functionsEntry) await buildFunctionsBundle(functionsEntry, functionsDirectory);
+  if (functionsEntry)
+    await buildFunctionsBundle(functionsEntry, functionsDirectory, { isWatching });
 
   // The CLI takes ports only from a config file, which must be beside firestore.rules.
   const configPath = path.join(ROOT_DIRECTORY, `firebase.${portOffset}.generated.json`);
@@ -126,7 +128,7 @@ export async function startEmulators({
     },
   );
   await waitUntilReady(emulatorProcess, isLogVisible);
-  return { ...emulatorProcess, portOffset, functionsDirectory };
+  return { ...emulatorProcess, portOffset };
 }
 
 export async function runWithEmulators<Result>(

@@ -2,6 +2,8 @@ import type { SpawnOptions } from 'node:child_process';
 import path from 'node:path';
 import { ROOT_DIRECTORY, startProcess, type ManagedProcess } from './processes';
 
+type ExpoWorkspace = 'app' | 'dev';
+
 const APP_BASE_PORT = 8081;
 
 export function getAppPort(portOffset: number): number {
@@ -15,7 +17,7 @@ export function getAppEnvironment(host: string, portOffset: number): Record<stri
 
 /** Runs the Expo CLI in a workspace, without any request to the servers of Expo. */
 export function startExpo(
-  workspace: 'app' | 'dev',
+  workspace: ExpoWorkspace,
   commandArguments: string[],
   environment: Record<string, string> = {},
 ): ManagedProcess {
@@ -34,4 +36,22 @@ export function startExpo(
     commandArguments,
     options,
   );
+}
+
+/** Builds an optimised bundle in `outputPath`, relative to the workspace. Returns its absolute path. */
+export async function exportApp(
+  workspace: ExpoWorkspace,
+  platform: 'android' | 'ios' | 'web',
+  outputPath: string,
+  environment?: Record<string, string>,
+): Promise<string> {
+  const commandArguments = ['export', `--platform=${platform}`, `--output-dir=${outputPath}`];
+  const exitCode = await startExpo(workspace, commandArguments, {
+    // A test runner sets NODE_ENV=test, which changes what Babel emits.
+    NODE_ENV: 'production',
+    ...environment,
+  }).exitCode;
+  if (exitCode !== 0)
+    throw new Error(`expo export for platform=${platform} exited with code ${exitCode}`);
+  return path.join(ROOT_DIRECTORY, workspace, outputPath);
 }

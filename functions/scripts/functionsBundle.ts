@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build, type BuildOptions } from 'esbuild';
+import { context as createBuildContext } from 'esbuild';
 import workspacePackage from '../package.json';
 
 // The Cloud Functions runtime and the Firebase CLI load these two themselves. Everything else is
@@ -19,27 +19,26 @@ const DEPLOYED_PACKAGE = {
 
 export const PRODUCTION_FUNCTIONS_ENTRY = path.join(__dirname, '../src/index.ts');
 
-export function getBuildOptions(entryPath: string, outputDirectory: string): BuildOptions {
-  return {
-    entryPoints: [entryPath],
-    outfile: path.join(outputDirectory, DEPLOYED_PACKAGE.main),
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    external: [...EXTERNAL_PACKAGES],
-    logLevel: 'warning',
-  };
-}
-
 /** Writes a package that installs and loads on its own, outside the workspace. */
 export async function buildFunctionsBundle(
   entryPath: string,
   outputDirectory: string,
+  { isWatching = false } = {},
 ): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(
     path.join(outputDirectory, 'package.json'),
     `${JSON.stringify(DEPLOYED_PACKAGE, null, 2)}\n`,
   );
-  await build(getBuildOptions(entryPath, outputDirectory));
+  const buildContext = await createBuildContext({
+    entryPoints: [entryPath],
+    outfile: path.join(outputDirectory, DEPLOYED_PACKAGE.main),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    charset: 'utf8',
+    external: [...EXTERNAL_PACKAGES],
+  });
+  await buildContext.rebuild();
+  await (isWatching ? buildContext.watch() : buildContext.dispose());
 }

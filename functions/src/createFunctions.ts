@@ -19,8 +19,9 @@ export interface FunctionsDependencies {
   getLoginCodeSecret(): string;
 }
 
-/** The secrets that the dependencies read, by the capability whose functions call them. */
-export type SecretBindings = Partial<Record<'auth' | 'withdrawals', GlobalOptions['secrets']>>;
+type Secret = NonNullable<GlobalOptions['secrets']>[number];
+/** The secret that each dependency reads. A function is bound only to those that it needs. */
+export type Secrets = Partial<Record<'smsGateway' | 'payoutProcessor' | 'loginCode', Secret>>;
 
 export type FunctionsContext = ServerContext & FunctionsDependencies & { auth: Auth };
 
@@ -33,15 +34,21 @@ export type CloudFunctions = ReturnType<typeof createAuthFunctions> &
 /** Defines every function on the default Firebase app, which the entry point initializes. */
 export function createFunctions(
   dependencies: FunctionsDependencies,
-  secrets: SecretBindings = {},
+  secrets: Secrets = {},
 ): CloudFunctions {
   const context: FunctionsContext = { ...dependencies, firestore: getFirestore(), auth: getAuth() };
-  const region = FUNCTIONS_REGION;
+  const createOptions = (...names: (keyof Secrets)[]): { region: string; secrets: Secret[] } => ({
+    region: FUNCTIONS_REGION,
+    secrets: names.flatMap((name) => secrets[name] ?? []),
+  });
+  const { requestCode } = createAuthFunctions(context, createOptions('loginCode', 'smsGateway'));
+  const { verifyCode } = createAuthFunctions(context, createOptions('loginCode'));
   return {
-    ...createAuthFunctions(context, { region, secrets: secrets.auth ?? [] }),
-    ...createEmploymentFunctions(context, { region }),
-    ...createAccountFunctions(context, { region }),
-    ...createWithdrawalFunctions(context, { region, secrets: secrets.withdrawals ?? [] }),
-    ...createPayrollFunctions(context, { region }),
+    requestCode,
+    verifyCode,
+    ...createEmploymentFunctions(context, createOptions()),
+    ...createAccountFunctions(context, createOptions()),
+    ...createWithdrawalFunctions(context, createOptions('payoutProcessor')),
+    ...createPayrollFunctions(context, createOptions()),
   };
 }

@@ -53,5 +53,9 @@ export const {
     })),
     getLoginCodeSecret: () => getRequiredValue(loginCodeSecret),
   },
-  { auth: [smsGatewaySecret, loginCodeSecret], withdrawals: [payoutProcessorSecret] },
+  {
+    smsGateway: smsGatewaySecret,
+    payoutProcessor: payoutProcessorSecret,
+    loginCode: loginCodeSecret,
+  },
 );
