@@ -1,4 +1,4 @@
-import { KOPECKS_PER_RUBLE, type Kopecks } from './kopecks';
+import { KOPECKS_PER_RUBLE, toKopecks, type Kopecks } from './kopecks';
 
 export const LANGUAGES = ['ru', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -37,4 +37,19 @@ export function formatMoney(amount: Kopecks, language: Language): string {
 /** Returns the machine-readable form `5000.00`. */
 export function formatDecimalRubles(amount: Kopecks): string {
   return formatWithSymbols(amount, { minus: '-', group: '', decimal: '.' });
+}
+
+const THOUSANDS_SUFFIX: Record<Language, string> = { ru: `${NO_BREAK_SPACE}тыс`, en: 'K' };
+
+/** Returns whole rubles, or whole thousands of them, for a chart axis or a calendar cell. */
+export function formatTruncatedAmount(
+  amount: Kopecks,
+  language: Language,
+  unit: 'rubles' | 'thousands',
+): string {
+  const scaledAmount = unit === 'thousands' ? toKopecks(Math.trunc(amount / 1000)) : amount;
+  const integerPart = formatAmount(scaledAmount, language).slice(0, -',00'.length);
+  return unit === 'thousands' && amount !== 0
+    ? integerPart + THOUSANDS_SUFFIX[language]
+    : integerPart;
 }

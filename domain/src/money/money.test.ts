@@ -5,6 +5,7 @@ import {
   formatAmount,
   formatDecimalRubles,
   formatMoney,
+  formatTruncatedAmount,
   parseRubles,
   toKopecks,
 } from '..';
@@ -44,6 +45,12 @@ test('formats money in both languages', () => {
   expect(formatMoney(123_456_705, 'ru')).toBe('1\u00A0234\u00A0567,05\u00A0₽');
   expect(formatMoney(-500_000, 'en')).toBe('−5,000.00\u00A0₽');
   expect(formatDecimalRubles(-5)).toBe('-0.05');
+});
+
+test('a truncated amount never overstates', () => {
+  expect(formatTruncatedAmount(200_199, 'en', 'rubles')).toBe('2,001');
+  expect(formatTruncatedAmount(12_099_999, 'ru', 'thousands')).toBe('120\u00A0тыс');
+  expect(formatTruncatedAmount(0, 'en', 'thousands')).toBe('0');
 });
 
 test('parsing a formatted amount returns the amount', () => {
