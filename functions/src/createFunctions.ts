@@ -11,6 +11,10 @@ import { createPayrollFunctions } from './payroll/payrollFunctions';
 import type { Clock, ServerContext } from './platform/serverContext';
 import { createWithdrawalFunctions } from './withdrawals/withdrawalFunctions';
 
+// A scheduled function needs Cloud Scheduler in its own region, and the deploy fails in
+// FUNCTIONS_REGION, which lacks it (firebase/firebase-functions#1293).
+const SCHEDULER_REGION = 'europe-west1';
+
 export interface FunctionsDependencies {
   clock: Clock;
   smsGateway: SmsGateway;
@@ -19,9 +23,10 @@ export interface FunctionsDependencies {
   getLoginCodeSecret(): string;
 }
 
-type Secret = NonNullable<GlobalOptions['secrets']>[number];
-/** The secret that each dependency reads. A function is bound only to those that it needs. */
-export type Secrets = Partial<Record<'smsGateway' | 'payoutProcessor' | 'loginCode', Secret>>;
+/** The secrets that each dependency reads. A function is bound only to those that it needs. */
+export type Secrets = Partial<
+  Record<'smsGateway' | 'payoutProcessor' | 'loginCode', GlobalOptions['secrets']>
+>;
 
 export type FunctionsContext = ServerContext & FunctionsDependencies & { auth: Auth };
 
@@ -37,18 +42,26 @@ export function createFunctions(
   secrets: Secrets = {},
 ): CloudFunctions {
   const context: FunctionsContext = { ...dependencies, firestore: getFirestore(), auth: getAuth() };
-  const createOptions = (...names: (keyof Secrets)[]): { region: string; secrets: Secret[] } => ({
-    region: FUNCTIONS_REGION,
-    secrets: names.flatMap((name) => secrets[name] ?? []),
+  const { smsGateway = [], payoutProcessor = [], loginCode = [] } = secrets;
+  const region = FUNCTIONS_REGION;
+  // A factory gives all its functions the same options, so each exception needs another call.
+  const { requestCode } = createAuthFunctions(context, {
+    region,
+    secrets: [...loginCode, ...smsGateway],
   });
-  const { requestCode } = createAuthFunctions(context, createOptions('loginCode', 'smsGateway'));
-  const { verifyCode } = createAuthFunctions(context, createOptions('loginCode'));
+  const { reconcileWithdrawals } = createWithdrawalFunctions(context, {
+    region: SCHEDULER_REGION,
+    secrets: payoutProcessor,
+  });
+  const { closeDuePeriods } = createPayrollFunctions(context, { region: SCHEDULER_REGION });
   return {
+    ...createAuthFunctions(context, { region, secrets: loginCode }),
+    ...createEmploymentFunctions(context, { region }),
+    ...createAccountFunctions(context, { region }),
+    ...createWithdrawalFunctions(context, { region, secrets: payoutProcessor }),
+    ...createPayrollFunctions(context, { region }),
     requestCode,
-    verifyCode,
-    ...createEmploymentFunctions(context, createOptions()),
-    ...createAccountFunctions(context, createOptions()),
-    ...createWithdrawalFunctions(context, createOptions('payoutProcessor')),
-    ...createPayrollFunctions(context, createOptions()),
+    reconcileWithdrawals,
+    closeDuePeriods,
   };
 }

@@ -6,7 +6,8 @@ vi.mock('./createFunctions', { spy: true });
 
 const [dependencies] = vi.mocked(createFunctions).mock.calls[0];
 const endpoints = Object.entries(productionFunctions).map(([name, cloudFunction]) => ({
-  ...cloudFunction.__endpoint,
+  // The Firebase CLI deploys this manifest, which it receives as JSON.
+  ...JSON.parse(JSON.stringify(cloudFunction.__endpoint)),
   name,
 }));
 
@@ -17,15 +18,17 @@ describe('the production entry', () => {
     expect({ ...productionFunctions }).toEqual(vi.mocked(createFunctions).mock.results[0].value);
   });
 
-  it('deploys every function to europe-north1', () => {
-    expect(endpoints.map(({ region }) => region)).toEqual(endpoints.map(() => ['europe-north1']));
+  it('deploys to europe-north1, except where a function needs Cloud Scheduler', () => {
+    for (const { name, region, scheduleTrigger } of endpoints) {
+      expect(region, name).toEqual([scheduleTrigger ? 'europe-west1' : 'europe-north1']);
+    }
   });
 
   it('binds each function to only the secrets that it reads', () => {
     const secretsByFunction = Object.fromEntries(
-      endpoints.map(({ name, secretEnvironmentVariables = [] }) => [
+      endpoints.map(({ name, secretEnvironmentVariables }) => [
         name,
-        secretEnvironmentVariables.map(({ key }) => key),
+        secretEnvironmentVariables?.map(({ key }) => key) ?? [],
       ]),
     );
 

@@ -54,8 +54,8 @@ export const {
     getLoginCodeSecret: () => getRequiredValue(loginCodeSecret),
   },
   {
-    smsGateway: smsGatewaySecret,
-    payoutProcessor: payoutProcessorSecret,
-    loginCode: loginCodeSecret,
+    smsGateway: [smsGatewaySecret],
+    payoutProcessor: [payoutProcessorSecret],
+    loginCode: [loginCodeSecret],
   },
 );
