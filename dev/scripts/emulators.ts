@@ -12,6 +12,7 @@ export const DEV_FUNCTIONS_ENTRY = path.join(ROOT_DIRECTORY, 'dev/functions/inde
 export const TEST_PORT_OFFSET = 10_000;
 
 const READY_TEXT = 'All emulators ready';
+const DEBUG_LOG_LINE = /^.*"severity":"DEBUG".*\n/gm;
 
 export interface EmulatorOptions {
   /** Added to each port of firebase.dev.json. Defaults to EMULATOR_PORT_OFFSET, then 10000. */
@@ -65,7 +66,7 @@ function waitUntilReady({ child, exitCode }: ManagedProcess, isLogVisible: boole
     let isReady = false;
     function handleOutput(text: string): void {
       if (isReady) {
-        if (isLogVisible) process.stdout.write(text);
+        if (isLogVisible) process.stdout.write(text.replace(DEBUG_LOG_LINE, ''));
         return;
       }
       startupOutput += text;
