@@ -1,23 +1,26 @@
 import { addCardCutoff, type Employment, type User, type WithId } from '@poluchka/domain';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { getEmployments, getRequiredData } from '../platform/collections';
-import { hasWithdrawalWithStatus, queryUserCards } from './accountQueries';
+import { queryAnyWithdrawal, queryUserCards } from './accountQueries';
+
+async function hasPaidWithdrawal(firestore: Firestore, userId: string): Promise<boolean> {
+  return !(await queryAnyWithdrawal(firestore, userId, ['paid']).get()).empty;
+}
 
 /** Stores a sign-in at `now` as a cutoff when the user or the linked employment was paid before. */
 export async function recordCardCutoff(
   firestore: Firestore,
-  transaction: Transaction,
+  batch: WriteBatch,
   user: WithId<User>,
   now: Date,
 ): Promise<void> {
   if (user.employment_id === null) return;
   const reference = getEmployments(firestore).doc(user.employment_id);
-  const employment = getRequiredData(await transaction.get(reference));
+  const employment = getRequiredData(await reference.get());
   const wasPaid =
-    employment.last_withdrawal_kopecks !== null ||
-    (await hasWithdrawalWithStatus(firestore, transaction, user.id, ['paid']));
+    employment.last_withdrawal_kopecks !== null || (await hasPaidWithdrawal(firestore, user.id));
   if (wasPaid) {
-    transaction.update(reference, {
+    batch.update(reference, {
       card_cutoffs: addCardCutoff(employment.card_cutoffs, now, now),
     });
   }
@@ -26,7 +29,6 @@ export async function recordCardCutoff(
 /** Returns the cutoffs that apply to the next employment that `user` links. */
 export async function listInheritedCardCutoffs(
   firestore: Firestore,
-  transaction: Transaction,
   user: WithId<User>,
   currentEmployment: Employment | null,
   now: Date,
@@ -34,9 +36,9 @@ export async function listInheritedCardCutoffs(
   if (currentEmployment) return currentEmployment.card_cutoffs;
   const signInCutoffs = addCardCutoff([], user.last_sign_in_at, now);
   if (signInCutoffs.length === 0) return [];
-  if (!(await hasWithdrawalWithStatus(firestore, transaction, user.id, ['paid']))) return [];
+  if (!(await hasPaidWithdrawal(firestore, user.id))) return [];
   // No employment recorded the earlier sign-ins of an unlinked user. The creation of each card
   // counts as one, so that signing in again before the match releases no card.
-  const cards = await transaction.get(queryUserCards(firestore, user.id));
+  const cards = await queryUserCards(firestore, user.id).get();
   return [...cards.docs.map((card) => card.data().created_at), ...signInCutoffs];
 }

@@ -1,15 +1,11 @@
 import { setEmploymentUser } from '@poluchka/domain';
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import type { Transaction } from 'firebase-admin/firestore';
+import { writeAuditEvent } from '../employers/writeAuditEvent';
 import { createRefusal, requireActiveUser } from '../platform/callable';
-import {
-  getAuditEvents,
-  getEmployments,
-  getInterestRequests,
-  getUsers,
-} from '../platform/collections';
+import { getEmployments, getInterestRequests, getUsers } from '../platform/collections';
 import type { ServerContext } from '../platform/serverContext';
-import { hasWithdrawalWithStatus, queryUserCards } from './accountQueries';
+import { queryAnyWithdrawal, queryUserCards } from './accountQueries';
 
 export interface AccountContext extends ServerContext {
   auth: Auth;
@@ -25,13 +21,13 @@ async function anonymizeUser(
   if (userSnapshot.data()?.status === 'deleted') return;
   requireActiveUser(userSnapshot);
 
-  const [hasWithdrawalInFlight, employments, cards, interestRequests] = await Promise.all([
-    hasWithdrawalWithStatus(firestore, transaction, userId, ['requested', 'processing']),
+  const [withdrawalsInFlight, employments, cards, interestRequests] = await Promise.all([
+    transaction.get(queryAnyWithdrawal(firestore, userId, ['requested', 'processing'])),
     transaction.get(getEmployments(firestore).where('user_id', '==', userId)),
     transaction.get(queryUserCards(firestore, userId)),
     transaction.get(getInterestRequests(firestore).where('user_id', '==', userId)),
   ]);
-  if (hasWithdrawalInFlight) {
+  if (!withdrawalsInFlight.empty) {
     throw createRefusal(
       { code: 'withdrawal_in_flight' },
       `uid=${userId} has a withdrawal with status=requested or status=processing`,
@@ -52,12 +48,11 @@ async function anonymizeUser(
     employment_id: null,
     previous_employment_ids: [],
   });
-  transaction.create(getAuditEvents(firestore).doc(), {
+  writeAuditEvent(context, transaction, {
     action: 'delete-account',
     actor: userId,
     subject_id: userId,
     details: { employment_ids: employments.docs.map(({ id }) => id) },
-    created_at: context.clock(),
   });
 }
 

@@ -5,8 +5,9 @@ import {
   type CallableRequestData,
   type CallableResponses,
 } from '@poluchka/domain';
+import type { WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { queryUserByPhone } from '../accounts/accountQueries';
+import { findUserByPhone } from '../accounts/accountQueries';
 import {
   assertNoneExhausted,
   getCounter,
@@ -22,9 +23,10 @@ import {
   generateCode,
   getLoginCodeReference,
 } from './loginCodes';
+import { runOptimisticTransaction } from './runOptimisticTransaction';
 
 /** Exceeds the usual latency of an SMS gateway. */
-const CONCEALED_RESPONSE_DELAY_MS = 2 * SECOND_MS;
+const UNIFORM_RESPONSE_DELAY_MS = 2 * SECOND_MS;
 
 /** Returns whether the gateway accepted the message. */
 async function sendCode(context: AuthContext, phone: string, code: string): Promise<boolean> {
@@ -40,65 +42,84 @@ async function sendCode(context: AuthContext, phone: string, code: string): Prom
   }
 }
 
+interface StoredCode {
+  isKnownPhone: boolean;
+  resendAvailableAt: Date;
+  /** The end of the window of `codesToUnknownPhones` when that limit is reached, otherwise null. */
+  unknownPhonesBlockedUntil: Date | null;
+}
+
+/**
+ * Every increment of a phone counter changes the login code, so its precondition makes those limits
+ * exact. The shared counters have no precondition: requests in flight can exceed their capacity.
+ */
+async function storeCode(
+  context: AuthContext,
+  batch: WriteBatch,
+  { phone, code, clientAddress }: { phone: string; code: string; clientAddress: string },
+): Promise<StoredCode> {
+  const { firestore, clock } = context;
+  const reference = getLoginCodeReference(context, phone);
+  const phoneHash = reference.id;
+  const counters = [
+    getCounter(context, 'codesPerPhoneHourly', phoneHash),
+    getCounter(context, 'codesPerPhoneDaily', phoneHash),
+    getCounter(context, 'codesPerAddress', calculateHmac(context, clientAddress), phoneHash),
+  ];
+  const unknownPhoneCounter = getCounter(context, 'codesToUnknownPhones', 'all', phoneHash);
+  const [snapshot, userSnapshot, exhaustedCounters] = await Promise.all([
+    reference.get(),
+    findUserByPhone(firestore, phone),
+    listExhaustedCounters(firestore, [...counters, unknownPhoneCounter]),
+  ]);
+
+  const now = clock();
+  const previous = snapshot.data();
+  assertNotLocked(previous, now);
+  if (previous && previous.resend_available_at > now) {
+    throw createTemporaryRefusal('resend_too_soon', previous.resend_available_at, now);
+  }
+  assertNoneExhausted(
+    exhaustedCounters.filter((counter) => counter !== unknownPhoneCounter),
+    now,
+  );
+
+  const loginCode = createLoginCode(calculateHmac(context, phone, code), previous, now);
+  if (previous) batch.update(reference, loginCode, { lastUpdateTime: snapshot.updateTime });
+  else batch.create(reference, loginCode);
+  incrementCounters(batch, userSnapshot ? counters : [...counters, unknownPhoneCounter]);
+  return {
+    isKnownPhone: userSnapshot !== undefined,
+    resendAvailableAt: loginCode.resend_available_at,
+    unknownPhonesBlockedUntil: exhaustedCounters.includes(unknownPhoneCounter)
+      ? unknownPhoneCounter.windowEnd
+      : null,
+  };
+}
+
 export async function requestCode(
   context: AuthContext,
   { phone }: CallableRequestData<'requestCode'>,
   clientAddress: string,
 ): Promise<CallableResponses['requestCode']> {
-  const { firestore, clock } = context;
-  const reference = getLoginCodeReference(context, phone);
-  const phoneHash = reference.id;
-  const addressHash = calculateHmac(context, clientAddress);
-  const phoneCounters = [
-    getCounter(context, 'codesPerPhoneHourly', phoneHash),
-    getCounter(context, 'codesPerPhoneDaily', phoneHash),
-  ];
-  const addressCounter = getCounter(context, 'codesPerAddress', addressHash, phoneHash);
-  const unknownPhoneCounter = getCounter(context, 'codesToUnknownPhones', 'all', phoneHash);
-
-  const [users, exhaustedSharedCounters] = await Promise.all([
-    queryUserByPhone(firestore, phone).get(),
-    listExhaustedCounters(firestore, [addressCounter, unknownPhoneCounter]),
-  ]);
-  if (exhaustedSharedCounters.includes(addressCounter)) {
-    throw createTemporaryRefusal('rate_limited', addressCounter.windowEnd, clock());
-  }
-  const isKnownPhone = !users.empty;
-
   const code = generateCode();
-  const loginCode = await firestore.runTransaction(async (transaction) => {
-    const [snapshot, exhaustedCounters] = await Promise.all([
-      transaction.get(reference),
-      listExhaustedCounters(transaction, phoneCounters),
-    ]);
-    const now = clock();
-    const previous = snapshot.data();
-    assertNotLocked(previous, now);
-    if (previous && previous.resend_available_at > now) {
-      throw createTemporaryRefusal('resend_too_soon', previous.resend_available_at, now);
-    }
-    assertNoneExhausted(exhaustedCounters, now);
+  const stored = await runOptimisticTransaction(context.firestore, (batch) =>
+    storeCode(context, batch, { phone, code, clientAddress }),
+  );
 
-    const next = createLoginCode(calculateHmac(context, phone, code), previous, now);
-    transaction.set(reference, next);
-    incrementCounters(transaction, [...phoneCounters, addressCounter]);
-    if (!isKnownPhone) incrementCounters(transaction, [unknownPhoneCounter]);
-    return next;
-  });
-
-  if (exhaustedSharedCounters.includes(unknownPhoneCounter)) {
+  if (stored.unknownPhonesBlockedUntil) {
     logger.error('Login codes are not sent to unknown phones until window_end', {
       event: 'unknown_phone_limit_reached',
-      window_end: unknownPhoneCounter.windowEnd.toISOString(),
+      window_end: stored.unknownPhonesBlockedUntil.toISOString(),
     });
     // Only known phones reach the gateway now, so its failure or latency would identify them.
     await Promise.all([
-      isKnownPhone && sendCode(context, phone, code),
-      waitForTimeout(CONCEALED_RESPONSE_DELAY_MS),
+      stored.isKnownPhone ? sendCode(context, phone, code) : Promise.resolve(),
+      waitForTimeout(UNIFORM_RESPONSE_DELAY_MS),
     ]);
   } else if (!(await sendCode(context, phone, code))) {
     // The code stays valid: after a timeout the gateway may still deliver it.
-    throw createTemporaryRefusal('sms_unavailable', loginCode.resend_available_at, clock());
+    throw createTemporaryRefusal('sms_unavailable', stored.resendAvailableAt, context.clock());
   }
   return { resendAfterSeconds: RESEND_INTERVAL_SECONDS };
 }

@@ -1,7 +1,7 @@
 import type { CallableRequestData } from '@poluchka/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 import type { HttpsError } from 'firebase-functions/https';
-import { queryUserByPhone } from '../accounts/accountQueries';
+import { findUserByPhone } from '../accounts/accountQueries';
 import { createUser, getRequiredBirthDate, recordSignIn } from '../accounts/signIn';
 import { createRefusal } from '../platform/callable';
 import { createTemporaryRefusal } from '../rateLimits/createTemporaryRefusal';
@@ -13,19 +13,22 @@ import {
   getLoginCodeReference,
   hasCodeHash,
 } from './loginCodes';
+import { runOptimisticTransaction } from './runOptimisticTransaction';
 
-/** A refusal with writes is returned, because throwing it would roll the transaction back. */
+/** A refusal with writes is returned, because throwing it would discard them. */
 type Verification =
   { status: 'verified'; userId: string } | { status: 'refused'; refusal: HttpsError };
 
 async function verifyCredentials(
   context: AuthContext,
-  transaction: Transaction,
+  batch: WriteBatch,
   { phone, code, birthDate }: CallableRequestData<'verifyCode'>,
 ): Promise<Verification> {
   const { firestore, clock } = context;
   const reference = getLoginCodeReference(context, phone);
-  const loginCode = (await transaction.get(reference)).data();
+  const snapshot = await reference.get();
+  const loginCode = snapshot.data();
+  const precondition = { lastUpdateTime: snapshot.updateTime };
   const now = clock();
   assertNotLocked(loginCode, now);
   if (!loginCode || loginCode.code_expires_at <= now) {
@@ -36,7 +39,7 @@ async function verifyCredentials(
     errorCode: 'code_incorrect' | 'birth_date_incorrect',
   ): Verification => {
     const next = consumeAttempt(loginCode, now);
-    transaction.set(reference, next);
+    batch.update(reference, next, precondition);
     const refusal = next.locked_until
       ? createTemporaryRefusal('code_locked', next.locked_until, now)
       : createRefusal(
@@ -50,34 +53,33 @@ async function verifyCredentials(
     return recordFailedAttempt('code_incorrect');
   }
 
-  const [userSnapshot] = (await transaction.get(queryUserByPhone(firestore, phone))).docs;
+  const userSnapshot = await findUserByPhone(firestore, phone);
   if (!userSnapshot) {
-    transaction.delete(reference);
-    return { status: 'verified', userId: createUser(firestore, transaction, phone, now) };
+    batch.delete(reference, precondition);
+    return { status: 'verified', userId: createUser(firestore, batch, phone, now) };
   }
 
-  const user = { ...userSnapshot.data(), id: userSnapshot.id };
-  const requiredBirthDate = await getRequiredBirthDate(firestore, transaction, user, now);
+  const requiredBirthDate = await getRequiredBirthDate(firestore, userSnapshot.data(), now);
   if (requiredBirthDate && birthDate !== requiredBirthDate) {
     if (birthDate) return recordFailedAttempt('birth_date_incorrect');
-    // Without a write, this transaction would commit ahead of any number of concurrent incorrect
-    // attempts, and identify the correct code among them before the lock starts.
-    transaction.set(reference, loginCode);
+    // The unchanged write checks the precondition. Without it, this refusal would identify the
+    // correct code among any number of concurrent attempts before the lock starts.
+    batch.update(reference, loginCode, precondition);
     const message = 'birthDate is required for a dormant account';
     return { status: 'refused', refusal: createRefusal({ code: 'birth_date_required' }, message) };
   }
 
-  await recordSignIn(firestore, transaction, user, now);
-  transaction.delete(reference);
-  return { status: 'verified', userId: user.id };
+  await recordSignIn(firestore, batch, userSnapshot, now);
+  batch.delete(reference, precondition);
+  return { status: 'verified', userId: userSnapshot.id };
 }
 
 export async function verifyCode(
   context: AuthContext,
   data: CallableRequestData<'verifyCode'>,
 ): Promise<{ token: string; userId: string }> {
-  const verification = await context.firestore.runTransaction((transaction) =>
-    verifyCredentials(context, transaction, data),
+  const verification = await runOptimisticTransaction(context.firestore, (batch) =>
+    verifyCredentials(context, batch, data),
   );
   if (verification.status === 'refused') throw verification.refusal;
   const { userId } = verification;

@@ -9,9 +9,9 @@ import {
 } from '@poluchka/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { listInheritedCardCutoffs } from '../accounts/cardCutoffs';
+import { writeAuditEvent } from '../employers/writeAuditEvent';
 import { createRefusal } from '../platform/callable';
 import {
-  getAuditEvents,
   getEmployers,
   getEmployerSettings,
   getEmployments,
@@ -85,13 +85,7 @@ async function linkEmployment(
     return false;
   }
 
-  const inheritedCutoffs = await listInheritedCardCutoffs(
-    firestore,
-    transaction,
-    user,
-    current,
-    now,
-  );
+  const inheritedCutoffs = await listInheritedCardCutoffs(firestore, user, current, now);
   transaction.set(employmentSnapshot.ref, {
     ...setEmploymentUser(employment, userId),
     card_cutoffs: inheritedCutoffs.reduce(
@@ -106,12 +100,11 @@ async function linkEmployment(
     full_name: entry.full_name,
     birth_date: entry.birth_date,
   });
-  transaction.create(getAuditEvents(firestore).doc(), {
+  writeAuditEvent(context, transaction, {
     action: 'match-employment',
     actor: userId,
     subject_id: employmentId,
     details: {},
-    created_at: now,
   });
   return true;
 }

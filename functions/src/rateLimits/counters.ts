@@ -4,6 +4,8 @@ import {
   FieldValue,
   type DocumentReference,
   type Firestore,
+  type PartialWithFieldValue,
+  type SetOptions,
   type Transaction,
 } from 'firebase-admin/firestore';
 import * as z from 'zod';
@@ -18,12 +20,14 @@ const counterDocumentSchema = z.object({
   count: z.int(),
   delete_at: instantSchema,
 });
+type CounterDocument = z.infer<typeof counterDocumentSchema>;
+
 export const getRateLimits = defineCollection('rateLimits', counterDocumentSchema);
 
 /** The document that counts the events of one subject in the current window. */
 export interface Counter {
   limitName: RateLimitName;
-  reference: DocumentReference<z.infer<typeof counterDocumentSchema>>;
+  reference: DocumentReference<CounterDocument>;
   capacity: number;
   windowEnd: Date;
 }
@@ -51,10 +55,7 @@ export function getCounter(
   };
 }
 
-/**
- * A transaction as `reader` makes the limit exact and serializes the requests of one subject.
- * Counters that many users share are read without a lock: requests in flight can exceed the limit.
- */
+/** A transaction as `reader` makes the limits exact, and serializes the requests of a subject. */
 export async function listExhaustedCounters(
   reader: Firestore | Transaction,
   counters: Counter[],
@@ -72,9 +73,18 @@ export function assertNoneExhausted(exhaustedCounters: Counter[], now: Date): vo
   throw createTemporaryRefusal('rate_limited', new Date(Math.max(...windowEndTimes)), now);
 }
 
-export function incrementCounters(transaction: Transaction, counters: Counter[]): void {
+/** A transaction or a write batch. */
+interface CounterWriter {
+  set(
+    reference: Counter['reference'],
+    data: PartialWithFieldValue<CounterDocument>,
+    options: SetOptions,
+  ): unknown;
+}
+
+export function incrementCounters(writer: CounterWriter, counters: Counter[]): void {
   for (const { limitName, reference, windowEnd } of counters) {
-    transaction.set(
+    writer.set(
       reference,
       { limit_name: limitName, count: FieldValue.increment(1), delete_at: windowEnd },
       { merge: true },
