@@ -1,10 +1,6 @@
+import { writeAuditEvent } from '../employers/writeAuditEvent';
 import type { PayoutOutcome } from '../gateways/PayoutProcessor';
-import {
-  getAuditEvents,
-  getEmployments,
-  getRequiredData,
-  getWithdrawals,
-} from '../platform/collections';
+import { getEmployments, getRequiredData, getWithdrawals } from '../platform/collections';
 import { readSnapshots } from '../platform/readSnapshots';
 import type { PayoutContext } from './payoutContext';
 import { getPayoutJobs, type PayoutAttempt } from './payoutJobs';
@@ -25,7 +21,7 @@ export async function finishPayout(
   { withdrawalId, job, employer }: PayoutAttempt,
   outcome: FinalOutcome,
 ): Promise<void> {
-  const { firestore, clock } = context;
+  const { firestore } = context;
   const finalStatus = toFinalStatus(outcome);
 
   const result = await firestore.runTransaction(async (transaction) => {
@@ -37,12 +33,11 @@ export async function finishPayout(
     transaction.delete(getPayoutJobs(firestore).doc(withdrawalId));
     if (withdrawal.status === finalStatus.status) return 'duplicate';
     if (withdrawal.status !== 'processing') {
-      transaction.create(getAuditEvents(firestore).doc(), {
+      writeAuditEvent(context, transaction, {
         action: 'payout_conflict',
         actor: 'payout_processor',
         subject_id: withdrawalId,
         details: { status: withdrawal.status, processor_outcome: outcome },
-        created_at: clock(),
       });
       return 'conflict';
     }

@@ -8,8 +8,8 @@ import {
   type WithId,
 } from '@poluchka/domain';
 import type { Transaction } from 'firebase-admin/firestore';
+import { writeAuditEvent } from '../employers/writeAuditEvent';
 import {
-  getAuditEvents,
   getEmployers,
   getEmployments,
   getRequiredData,
@@ -107,12 +107,11 @@ export function resolveWithdrawal(
         card_token: null,
       });
     }
-    transaction.create(getAuditEvents(firestore).doc(), {
+    writeAuditEvent(context, transaction, {
       action: 'resolve-withdrawal',
       actor,
       subject_id: withdrawalId,
       details: { previous_status: withdrawal.status, status, reason },
-      created_at: clock(),
     });
     return { outcome: 'resolved' };
   });
