@@ -21,10 +21,8 @@ function AnalyticsSections({ account: { employment, today } }: { account: Accoun
 
   const { days, months, totals, averageDailyNetKopecks, calendarYearFeeKopecks } =
     calculateAnalytics(employment, today);
-  const range = formatDateRange(
-    employment.period_start,
-    days.at(-1)?.date ?? employment.period_end,
-  );
+  const lastDate = days.at(-1)?.date ?? employment.period_end;
+  const range = formatDateRange(employment.period_start, lastDate, 'short');
   return (
     <>
       <Grid>

@@ -16,9 +16,9 @@ export const insightsMessages = defineMessages({
     },
     analytics: {
       averageDailyNet: 'В среднем за день',
-      workedDays_one: 'за {{count}} рабочий день',
-      workedDays_few: 'за {{count}} рабочих дня',
-      workedDays_many: 'за {{count}} рабочих дней',
+      workedDays_one: 'за {{count}} день работы',
+      workedDays_few: 'за {{count}} дня работы',
+      workedDays_many: 'за {{count}} дней работы',
       yearFees: 'Комиссии',
       inYear: 'в {{year}} году',
       dailyTitle: 'Заработок по дням',
