@@ -36,6 +36,7 @@ export const gradients = {
   button: [colors.primary, '#003D75'],
   signIn: [colors.primary, '#335479', colors.surface],
   destructive: ['#DC2626', colors.danger],
+  scrollEdge: [`${colors.background}00`, colors.background],
 } as const;
 
 export const radii = {

@@ -1,6 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { spacing } from '../../global/theme';
+import { gradients, spacing } from '../../global/theme';
+
+const FADE_WIDTH = 32;
 
 interface ChipGroupProps {
   /** The accessible name of the group. */
@@ -22,15 +25,30 @@ export function ChipGroup({ label, isScrollable = false, children }: ChipGroupPr
   );
   if (!isScrollable) return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
-      {group}
-    </ScrollView>
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        {group}
+      </ScrollView>
+      <LinearGradient
+        colors={gradients.scrollEdge}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={styles.fade}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: spacing.sm },
-  singleLine: { paddingHorizontal: spacing.lg },
+  singleLine: { paddingLeft: spacing.lg, paddingRight: FADE_WIDTH },
   multiline: { flexWrap: 'wrap' },
-  scrollView: { flexGrow: 0, flexShrink: 0 },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: FADE_WIDTH,
+    pointerEvents: 'none',
+  },
 });

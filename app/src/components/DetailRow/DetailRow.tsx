@@ -7,6 +7,8 @@ import { Icon, type IconName } from '../Icon/Icon';
 import { MoneyText } from '../MoneyText/MoneyText';
 import { SplitRow } from '../SplitRow/SplitRow';
 
+const ICON_SIZE = 18;
+
 interface DetailRowProps {
   label: string;
   value: Kopecks | string | ReactElement;
@@ -26,7 +28,7 @@ function DetailValue({
   if (typeof value === 'number') return <MoneyText amount={value} variant={variant} />;
   if (typeof value !== 'string') return value;
   return (
-    <AppText variant={variant} color="primary" align="right" style={styles.value}>
+    <AppText variant={variant} color="primary" style={styles.value}>
       {value}
     </AppText>
   );
@@ -41,35 +43,39 @@ export function DetailRow({
   testID,
 }: DetailRowProps): ReactElement {
   return (
-    <View accessible style={styles.row} testID={testID}>
-      {icon && (
-        <View style={styles.icon}>
-          <Icon
-            name={icon}
-            size={18}
-            color={isEmphasized ? colors.primary : colors.textSecondary}
-          />
-        </View>
-      )}
-      <SplitRow trailing={<DetailValue value={value} isEmphasized={isEmphasized} />}>
-        <AppText
-          variant={isEmphasized ? 'bodyStrong' : 'label'}
-          color={isEmphasized ? 'primary' : 'text'}
-        >
-          {label}
-        </AppText>
-        {caption ? (
-          <AppText variant="caption" color="textSecondary">
-            {caption}
+    <View accessible style={styles.container} testID={testID}>
+      <View style={styles.row}>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon
+              name={icon}
+              size={ICON_SIZE}
+              color={isEmphasized ? colors.primary : colors.textSecondary}
+            />
+          </View>
+        )}
+        <SplitRow trailing={<DetailValue value={value} isEmphasized={isEmphasized} />}>
+          <AppText
+            variant={isEmphasized ? 'bodyStrong' : 'label'}
+            color={isEmphasized ? 'primary' : 'text'}
+          >
+            {label}
           </AppText>
-        ) : null}
-      </SplitRow>
+        </SplitRow>
+      </View>
+      {caption ? (
+        <AppText variant="caption" color="textSecondary" style={icon && styles.indentedCaption}>
+          {caption}
+        </AppText>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: 2 },
   row: { flexDirection: 'row', gap: spacing.sm },
   icon: { paddingTop: 1 },
   value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  indentedCaption: { paddingLeft: ICON_SIZE + spacing.sm },
 });

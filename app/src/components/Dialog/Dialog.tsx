@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { colors, radii, shadows, spacing } from '../../global/theme';
 import { Animation, type AnimationName } from '../Animation/Animation';
 import { AppText } from '../AppText/AppText';
 import { Button, type ButtonProps } from '../Button/Button';
+import { Divider } from '../Divider/Divider';
 import { Overlay } from '../Overlay/Overlay';
 import { useOverlayTransition } from '../Overlay/useOverlayTransition';
 
@@ -35,6 +36,8 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const transition = useOverlayTransition(isVisible);
   const { progress } = transition;
   const entranceStyle = useAnimatedStyle(() => ({
@@ -56,7 +59,14 @@ export function Dialog({
       ]}
     >
       <Animated.View role="dialog" aria-label={title} style={[styles.dialog, entranceStyle]}>
-        <ScrollView bounces={false} contentContainerStyle={styles.content} tabIndex={0}>
+        <ScrollView
+          bounces={false}
+          persistentScrollbar
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          contentContainerStyle={styles.content}
+          tabIndex={0}
+        >
           {animation && <Animation name={animation} size={88} />}
           <AppText role="heading" variant="title" color="primary" align="center">
             {title}
@@ -68,6 +78,7 @@ export function Dialog({
           ) : null}
           {children}
         </ScrollView>
+        {contentHeight > viewportHeight + 1 && <Divider />}
         <View style={styles.buttons}>
           <Button
             variant="outlined"
@@ -93,14 +104,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.dialog,
   },
-  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.xs },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
   // Buttons that do not fit in one row are stacked, with the confirming button first.
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: spacing.sm,
     padding: spacing.xl,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.md,
   },
   button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

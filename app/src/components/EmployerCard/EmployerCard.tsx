@@ -20,7 +20,7 @@ export function EmployerCard({ employer, onPress }: EmployerCardProps): ReactEle
     <Card onPress={onPress} style={styles.card}>
       <IconBadge icon="office-building-outline" />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color="primary">
+        <AppText variant="labelStrong" color="primary">
           {employer.name}
         </AppText>
         <View style={styles.details}>

@@ -27,7 +27,8 @@ export function FittedText({
   // Digits are tabular, so amounts of equal length have equal width and share one measurement.
   const layoutKey = `${variant}:${children.length}:${width}:${fontScale}`;
   const [fit, setFit] = useState<{ layoutKey: string; scale: number }>();
-  const scale = fit?.layoutKey === layoutKey ? fit.scale : Math.min(fontScale, MAX_FONT_SCALE);
+  const initialScale = Math.min(fontScale, MAX_FONT_SCALE);
+  const scale = fit?.layoutKey === layoutKey ? fit.scale : initialScale;
   const fontSize = typography[variant].fontSize * scale;
   const lineHeight = typography[variant].lineHeight * scale;
 
@@ -39,8 +40,9 @@ export function FittedText({
   }
 
   return (
-    // The wrapper absorbs `alignItems: 'stretch'` of a row, which would be mistaken for wrapping.
-    <View style={styles.container}>
+    // The container keeps the initial line height, so that adjacent columns stay aligned. It also
+    // absorbs `alignItems: 'stretch'` of a row, which would be mistaken for wrapping.
+    <View style={[styles.container, { minHeight: typography[variant].lineHeight * initialScale }]}>
       <AppText
         {...textProps}
         variant={variant}
@@ -55,6 +57,6 @@ export function FittedText({
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '100%' },
+  container: { maxWidth: '100%', justifyContent: 'center' },
   text: { fontVariant: ['tabular-nums'] },
 });

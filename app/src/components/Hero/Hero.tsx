@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   gradient: {
     gap: spacing.xs,
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     borderBottomLeftRadius: radii.hero,
     borderBottomRightRadius: radii.hero,
     backgroundColor: colors.primary,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
   Keyboard,
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -38,7 +39,8 @@ export function Overlay({
   }, [isVisible]);
 
   useEffect(() => {
-    if (!isVisible) return;
+    // A browser has no hardware back button, and its BackHandler logs an error.
+    if (!isVisible || Platform.OS === 'web') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();
       return true;

@@ -68,7 +68,7 @@ export function SideMenu({
     <Overlay transition={transition} onDismiss={onDismiss}>
       <Animated.View role="dialog" aria-label={t('menu')} style={[styles.panel, slideStyle]}>
         <View style={{ height: insets.top, backgroundColor: gradients.hero[0] }} />
-        <ScrollView bounces={false}>
+        <ScrollView bounces={false} persistentScrollbar>
           <LinearGradient colors={gradients.hero} style={styles.identity}>
             <Avatar name={name} />
             <View style={styles.identityText}>
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   },
   identity: { gap: spacing.md, padding: spacing.xl },
   identityText: { gap: spacing.xs },
-  rows: { gap: spacing.xs, padding: spacing.md },
+  rows: { padding: spacing.md },
   row: {
     minHeight: sizes.button,
     flexDirection: 'row',

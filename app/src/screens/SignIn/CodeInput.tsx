@@ -2,7 +2,7 @@ import { LOGIN_CODE_LENGTH } from '@poluchka/domain';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
-import { colors, radii, spacing } from '../../global/theme';
+import { colors, radii } from '../../global/theme';
 
 interface CodeInputProps {
   label: string;
@@ -52,15 +52,15 @@ export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps)
 }
 
 const styles = StyleSheet.create({
-  cells: { flexDirection: 'row', gap: spacing.sm },
+  cells: { flexDirection: 'row', gap: 6 },
   cell: {
     flex: 1,
-    height: 56,
+    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: radii.control,
+    borderRadius: radii.inset,
   },
   filledCell: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   activeCell: { borderWidth: 2, borderColor: colors.primary },

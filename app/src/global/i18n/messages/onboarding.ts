@@ -6,7 +6,7 @@ export const onboardingMessages = defineMessages({
     tagline: 'Заработанное — в любой день',
     phone: {
       title: 'Вход',
-      subtitle: 'Укажите номер, который знает ваш работодатель',
+      subtitle: 'Укажите номер, который знает ваш\u00A0работодатель',
       label: 'Номер телефона',
       submit: 'Получить код',
     },
@@ -42,14 +42,14 @@ export const onboardingMessages = defineMessages({
       title: 'Это точно вы?',
       label: 'Дата рождения',
       placeholder: 'ДД.ММ.ГГГГ',
-      invalid: 'Введите дату рождения, например 07.03.1990',
+      invalid: 'Введите дату, например 07.03.1990',
       submit: 'Войти',
     },
     employer: {
       title: 'Где вы работаете?',
       subtitle: 'Проверим, подключён ли ваш работодатель к Получке',
       label: 'ИНН или название',
-      hint: 'ИНН есть в трудовом договоре и справке о доходах',
+      hint: 'ИНН есть в вашем трудовом договоре',
       missingDigits_one: 'Ещё {{count}} цифра',
       missingDigits_few: 'Ещё {{count}} цифры',
       missingDigits_many: 'Ещё {{count}} цифр',
@@ -68,7 +68,7 @@ export const onboardingMessages = defineMessages({
       withdrawCaption: 'На свою карту, не дожидаясь дня зарплаты',
     },
     interest: {
-      title: 'Работодатель пока не подключён',
+      title: 'Работодатель пока не\u00A0подключён',
       namedTitle: 'Работодатель {{employerName}} пока не подключён',
       message: 'Оставьте заявку: так мы узнаем, что в вашей компании ждут Получку.',
       unknownName:
