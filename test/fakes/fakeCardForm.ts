@@ -5,7 +5,7 @@ import { createFakeCardToken, FAKE_CARD_BEHAVIORS, TEST_CARD_NUMBERS } from './f
 const STYLES = `
 * { box-sizing: border-box; margin: 0; }
 body { max-width: 480px; margin: auto; padding: 16px; background: #F8F9FA; color: #374151;
-  font: 14px/1.4 system-ui, sans-serif; font-variant-numeric: tabular-nums; }
+  font: 14px/1.4 -apple-system, Roboto, 'Segoe UI', sans-serif; font-variant-numeric: tabular-nums; }
 form { padding: 16px; border-radius: 16px; background: #FFF; box-shadow: 0 2px 8px #0000001A; }
 h1 { color: #002957; font-size: 18px; }
 h2 { margin-top: 20px; color: #002957; font-size: 16px; }

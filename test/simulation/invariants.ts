@@ -29,7 +29,7 @@ function countAccepted({ withdrawals }: SystemState): number {
   return withdrawals.filter(({ accepted_at }) => accepted_at).length;
 }
 
-/** Advances `model` and compares the results. Only when a close or a payout happens is observed. */
+/** Advances `model` and compares the results. It takes close dates and payout outcomes as given. */
 function checkAgainstModel(model: LedgerModel, { operation, today, before, after }: Transition) {
   for (const closure of after.closures.slice(before.closures.length)) {
     const expectedWithholding = model.closePeriod(closure.period_end, closure.pay_date);
@@ -97,7 +97,7 @@ function checkRecomputation({ after }: Transition) {
 function checkPayouts({ after: { withdrawals, payouts } }: Transition) {
   if (!payouts) return;
   for (const { id, status, amount_kopecks } of withdrawals) {
-    const actualPayouts = payouts
+    const actualPayouts: unknown[] = payouts
       .filter((payout) => payout.withdrawal_id === id && payout.status !== 'declined')
       .map((payout) => [payout.status, payout.amount_kopecks]);
     if (status === 'processing') {
@@ -120,7 +120,7 @@ function runCheck(name: string, { operation }: Transition, assertProperty: () =>
   }
 }
 
-/** The numbers are those of the invariants in docs/ledger.md. */
+/** The numbers are those of the invariants in docs/guarantees.md. */
 export function checkTransition(model: LedgerModel, transition: Transition): void {
   runCheck('Invariant 1', transition, () => checkLimit(transition));
   runCheck('Invariant 2', transition, () => checkDebt(transition));

@@ -1,6 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
-import { listEntries, recomputeEmployment, type Employment, type TimeZone } from '@poluchka/domain';
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import {
+  listEntries,
+  recomputeEmployment,
+  type Employment,
+  type TimeZone,
+  type WithId,
+} from '@poluchka/domain';
+import type {
+  Firestore,
+  Query,
+  QueryDocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import {
   getAccruals,
@@ -12,10 +23,9 @@ import {
   getWithdrawals,
 } from '../platform/collections';
 import type { ServerContext } from '../platform/serverContext';
+import { planAuditBatches, type AuditBatch } from './planAuditBatches';
 
-/** The most values that an `in` filter accepts. */
-const BATCH_SIZE = 30;
-const CONCURRENCY = 8;
+const CONCURRENCY = 4;
 
 export interface LedgerMismatch {
   employment_id: string;
@@ -30,62 +40,46 @@ export interface LedgerAudit {
   mismatches: LedgerMismatch[];
 }
 
-interface EmploymentBatch {
-  employmentIds: string[];
-  timeZone: TimeZone;
-}
-
-async function listEmploymentBatches(
-  firestore: Firestore,
-  employerId: string | undefined,
-): Promise<EmploymentBatch[]> {
-  const employerSnapshots = employerId
-    ? [await getEmployers(firestore).doc(employerId).get()]
-    : (await getEmployers(firestore).get()).docs;
-  const batches: EmploymentBatch[] = [];
-  for (const employerSnapshot of employerSnapshots) {
-    const timeZone = getRequiredData(employerSnapshot).time_zone;
-    const { docs } = await getEmployments(firestore)
-      .where('employer_id', '==', employerSnapshot.id)
-      .select()
-      .get();
-    for (let index = 0; index < docs.length; index += BATCH_SIZE) {
-      const employmentIds = docs.slice(index, index + BATCH_SIZE).map(({ id }) => id);
-      batches.push({ employmentIds, timeZone });
-    }
+/** Returns a function that parses the records of one employment, so a malformed one affects no other. */
+async function readRecords<Data>(
+  transaction: Transaction,
+  query: Query<Data>,
+): Promise<(employmentId: string) => WithId<Data>[]> {
+  const snapshotsByEmployment = new Map<string, QueryDocumentSnapshot<Data>[]>();
+  for (const snapshot of (await transaction.get(query)).docs) {
+    const employmentId = snapshot.get('employment_id') as string;
+    const snapshots = snapshotsByEmployment.get(employmentId) ?? [];
+    snapshots.push(snapshot);
+    snapshotsByEmployment.set(employmentId, snapshots);
   }
-  return batches;
+  return (employmentId) =>
+    (snapshotsByEmployment.get(employmentId) ?? []).map((snapshot) => ({
+      ...snapshot.data(),
+      id: snapshot.id,
+    }));
 }
 
 async function auditBatch(
   firestore: Firestore,
   transaction: Transaction,
-  { employmentIds, timeZone }: EmploymentBatch,
+  { employmentIds, recordFilter }: AuditBatch,
+  timeZonesByEmployer: Map<string, TimeZone>,
 ): Promise<LedgerMismatch[]> {
-  async function readRecords<Data>(
-    collection: CollectionReference<Data>,
-  ): Promise<(employmentId: string) => (Data & { id: string })[]> {
-    const { docs } = await transaction.get(collection.where('employment_id', 'in', employmentIds));
-    const ownerIds = docs.map((snapshot) => snapshot.get('employment_id') as string);
-    return (employmentId) =>
-      docs
-        .filter((_, index) => ownerIds[index] === employmentId)
-        .map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
-  }
-
   const [snapshots, listAccruals, listWithdrawals, listClosures, listSettlements] =
     await Promise.all([
       transaction.getAll(...employmentIds.map((id) => getEmployments(firestore).doc(id))),
-      readRecords(getAccruals(firestore)),
-      readRecords(getWithdrawals(firestore)),
-      readRecords(getPeriodClosures(firestore)),
-      readRecords(getSettlements(firestore)),
+      readRecords(transaction, getAccruals(firestore).where(recordFilter)),
+      readRecords(transaction, getWithdrawals(firestore).where(recordFilter)),
+      readRecords(transaction, getPeriodClosures(firestore).where(recordFilter)),
+      readRecords(transaction, getSettlements(firestore).where(recordFilter)),
     ]);
 
   return snapshots.flatMap((snapshot): LedgerMismatch[] => {
     const { id } = snapshot;
     try {
       const stored = getRequiredData(snapshot);
+      const timeZone = timeZonesByEmployer.get(stored.employer_id);
+      if (!timeZone) throw new Error(`No employer has employer_id=${stored.employer_id}`);
       const records = {
         accruals: listAccruals(id),
         withdrawals: listWithdrawals(id),
@@ -114,13 +108,18 @@ export async function auditLedger(
   { firestore }: ServerContext,
   { employerId }: { employerId?: string } = {},
 ): Promise<LedgerAudit> {
-  const batches = await listEmploymentBatches(firestore, employerId);
+  const batches = await planAuditBatches(firestore, employerId);
+  const { docs: employers } = await getEmployers(firestore).get();
+  const timeZones = new Map(employers.map((employer) => [employer.id, employer.data().time_zone]));
   const mismatches = await pMap(
     batches,
     (batch) =>
-      firestore.runTransaction((transaction) => auditBatch(firestore, transaction, batch), {
-        readOnly: true,
-      }),
+      firestore.runTransaction(
+        (transaction) => auditBatch(firestore, transaction, batch, timeZones),
+        {
+          readOnly: true,
+        },
+      ),
     { concurrency: CONCURRENCY },
   );
   return {

@@ -42,8 +42,8 @@ describe('createPayout', () => {
     ]);
   });
 
-  it.each([
-    ...DECLINE_REASONS.map((reason) => [reason, reason]),
+  it.each<[string | undefined, string]>([
+    ...DECLINE_REASONS.map((reason): [string, string] => [reason, reason]),
     ['fraud_suspected', 'declined'],
     [undefined, 'declined'],
   ])('reads HTTP 200 with decline reason %s as %s', async (reason, expectedReason) => {

@@ -34,24 +34,31 @@ it.each([
 it('checks every employment of every batch, for one employer or all', async () => {
   const { backend, employee } = await createPayoutScenario();
   const { employerId } = await backend.createEmployer();
-  const rows = Array.from({ length: 61 }, (_, index) => ({
+  const rows = Array.from({ length: 1001 }, (_, index) => ({
     personnel_no: String(index + 1),
     full_name: 'Ветров Олег Ильич',
     birth_date: '1990-03-15',
     phone: createRandomPhone(),
   }));
   await importRows(backend, { employerId, kind: 'roster', rows, exportedAt: backend.clock() });
-  const employments = await getEmployments(backend.firestore).withConverter(null).get();
-  await Promise.all(employments.docs.map(({ ref }) => ref.update({ debt_kopecks: 1 })));
+  const accrual = { work_date: '2026-10-07', gross_rub: 2299, tax_rub: 299, pension_rub: 502 };
+  await importRows(backend, {
+    employerId,
+    kind: 'accruals',
+    rows: rows.map(({ personnel_no }) => ({ personnel_no, ...accrual })),
+    exportedAt: backend.clock(),
+  });
 
+  // An employment whose accruals are missed would be a mismatch.
   for (const [filter, expectedCount] of [
-    [{}, 62],
-    [{ employerId }, 61],
+    [{}, 1002],
+    [{ employerId }, 1001],
     [{ employerId: employee.employer.employerId }, 1],
   ] as const) {
-    const audit = await auditLedger(backend, filter);
-    expect(audit.employment_count).toBe(expectedCount);
-    expect(audit.mismatches).toHaveLength(expectedCount);
+    expect(await auditLedger(backend, filter)).toEqual({
+      employment_count: expectedCount,
+      mismatches: [],
+    });
   }
 });
 
