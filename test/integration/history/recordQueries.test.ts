@@ -5,13 +5,7 @@ import {
   listFilterSources,
   TRANSACTION_SOURCES,
 } from '@poluchka/domain';
-import { deleteApp, initializeApp } from 'firebase/app';
-import {
-  connectFirestoreEmulator,
-  disableNetwork,
-  enableNetwork,
-  getFirestore,
-} from 'firebase/firestore';
+import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
 import { Timestamp } from 'firebase-admin/firestore';
 import superjson from 'superjson';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -24,6 +18,7 @@ import {
   createSettlementRecord,
   createWithdrawalRecord,
 } from '../../fixtures/sourceRecords';
+import { connectClientFirestore } from '../../support/clientFirestore';
 import { storeSourceRecords } from '../../support/storeSourceRecords';
 import { createTestBackend } from '../../support/testBackend';
 
@@ -40,7 +35,6 @@ const WITHDRAWAL_TIMES = [
 ];
 
 const backend = createTestBackend();
-const app = initializeApp({ projectId: backend.projectId }, backend.projectId);
 let scope;
 let history;
 
@@ -77,14 +71,12 @@ beforeAll(async () => {
   history = createHistory(employmentId);
   await storeSourceRecords(backend, [...history, ...createHistory('other-employment')]);
 
-  const firestore = getFirestore(app);
-  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
-  connectFirestoreEmulator(firestore, host, Number(port), { mockUserToken: { sub: userId } });
+  const firestore = connectClientFirestore(backend.projectId, userId);
   scope = { firestore, employmentId, timeZone: TIME_ZONE };
 });
 
 afterAll(async () => {
-  await deleteApp(app);
+  await terminate(scope.firestore);
   await backend.close();
 });
 

@@ -23,7 +23,7 @@ interface TransactionCardProps {
 function formatCaption(
   { kind, record, amount_kopecks }: Transaction,
   t: TFunction<'transactions'>,
-  { formatMoney }: Formatters,
+  { formatMoney, formatDateRange }: Formatters,
 ): string | null {
   switch (kind) {
     case 'accrual': {
@@ -40,10 +40,11 @@ function formatCaption(
       return record.last4 ? t('captions.card', { last4: record.last4 }) : null;
     case 'fee':
       return t('captions.feeFor', { amount: formatMoney(record.amount_kopecks) });
-    case 'settlement':
-      return record.withheld_advances_kopecks > 0
-        ? t('captions.withheld', { amount: formatMoney(record.withheld_advances_kopecks) })
-        : t('captions.paidByEmployer');
+    case 'settlement': {
+      const range = formatDateRange(record.period_start, record.period_end);
+      const isRemainder = record.withheld_advances_kopecks > 0;
+      return t(isRemainder ? 'captions.remainderFor' : 'captions.salaryFor', { range });
+    }
   }
 }
 

@@ -76,7 +76,7 @@ export function TransactionFields({ transaction, employer }: TransactionFieldsPr
       <DetailRow
         icon="calendar-range-outline"
         label={t('detail.period')}
-        value={formatDateRange(period.start, period.end)}
+        value={formatDateRange(period.start, period.end, 'long')}
       />
       <DetailRow
         icon={isFromWithdrawal ? 'cellphone' : 'domain'}

@@ -1,12 +1,13 @@
 import type { Transaction } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { OfflineNotice } from '../../components/OfflineNotice/OfflineNotice';
 import { QueryState } from '../../components/QueryState/QueryState';
 import { SectionCard } from '../../components/SectionCard/SectionCard';
 import { SkeletonList } from '../../components/Skeleton/SkeletonList';
 import { WithdrawalSteps } from '../../components/WithdrawalSteps/WithdrawalSteps';
+import { spacing } from '../../global/theme';
 import type { Account } from '../../services/account/useAccount';
 import { useTransaction } from '../../services/transactions/useTransaction';
 import { AmountBreakdown } from './AmountBreakdown';
@@ -39,8 +40,7 @@ export function TransactionSections({
       );
     }
     return (
-      <>
-        <OfflineNotice syncedAt={account.syncedAt} onRetry={() => transactionQuery.refetch()} />
+      <View style={styles.sections} testID="transaction-detail-screen">
         <AmountHeader transaction={transaction} />
         <SectionCard title={t('detail.breakdown')} testID="transaction-breakdown">
           <AmountBreakdown transaction={transaction} />
@@ -53,7 +53,7 @@ export function TransactionSections({
         <SectionCard title={t('detail.details')} testID="transaction-fields">
           <TransactionFields transaction={transaction} employer={employer} />
         </SectionCard>
-      </>
+      </View>
     );
   }
 
@@ -63,3 +63,5 @@ export function TransactionSections({
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({ sections: { gap: spacing.lg } });

@@ -26,7 +26,7 @@ export function PagingFooter({ pages, isOffline }: PagingFooterProps): ReactElem
   }
 
   return (
-    <View style={styles.footer}>
+    <View style={styles.footer} testID="paging-footer">
       <FieldMessage
         error={hasFailed ? t('paging.failed') : undefined}
         hint={getHint()}

@@ -83,6 +83,7 @@ export function renderOperationsTable(context: RenderContext): string {
     (column) => `<th class="amount">${t(`document.columns.${column}`)}</th>`,
   );
   const rows = statement.transactions.map((row, index) => renderRow(row, index, context));
+  const closingText = t('document.operationCount', { operationCount: String(rows.length) });
   return `<table class="operations">
     <thead><tr>
       <th class="compact">${t('document.columns.index')}</th>
@@ -90,6 +91,9 @@ export function renderOperationsTable(context: RenderContext): string {
       <th>${t('document.columns.operation')}</th>
       ${amountHeaders.join('')}
     </tr></thead>
-    <tbody>${rows.join('')}</tbody>
+    <tbody>
+      ${rows.join('')}
+      <tr class="closing"><td colspan="6">${closingText}</td></tr>
+    </tbody>
   </table>`;
 }

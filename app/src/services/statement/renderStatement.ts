@@ -70,7 +70,6 @@ export function renderStatement(context: RenderContext): StatementDocument {
   });
   const title = `${t('document.title')} ${range}`;
   const labels = { title, page: t('document.page'), pageOf: t('document.pageOf') };
-  const operationCount = String(statement.transactions.length);
   const html = `<!doctype html>
 <html lang="${language}">
   <head>
@@ -85,6 +84,7 @@ export function renderStatement(context: RenderContext): StatementDocument {
       <p>${range}</p>
     </header>
     ${renderParties(context)}
+    <p class="note">${t('document.origin')}</p>
     <div class="totals">
       ${renderTotals('earningsTotals', context)}
       ${renderTotals('payoutTotals', context)}
@@ -92,10 +92,6 @@ export function renderStatement(context: RenderContext): StatementDocument {
     <p class="note">${t('document.totalsNote')}</p>
     <h2>${t('document.operations')}</h2>
     ${renderOperationsTable(context)}
-    <footer>
-      <p><b>${t('document.operationCount', { operationCount })}</b></p>
-      <p class="note">${t('document.origin')}</p>
-    </footer>
   </body>
 </html>`;
   return { html, fileName: `${t('document.fileName', { start, end })}.pdf` };

@@ -28,7 +28,7 @@ export function createStatementStyles({ title, page, pageOf }: FooterLabels): st
     .brand { float: right; font-size: 17pt; }
     table { width: 100%; border-collapse: collapse; }
     thead { display: table-header-group; }
-    tr, footer { break-inside: avoid; }
+    tr { break-inside: avoid; }
     th, td { padding: 2.5pt 0; text-align: left; vertical-align: top; font-weight: 400; }
     .amount { padding-left: 8pt; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
     .note { font-size: 8pt; color: ${colors.textSecondary}; }
@@ -42,6 +42,8 @@ export function createStatementStyles({ title, page, pageOf }: FooterLabels): st
     .operations th { font-weight: 700; border-bottom: 1pt solid ${colors.primary}; }
     .operations .compact { padding-right: 8pt; white-space: nowrap; width: 1%; }
     .operations .amount { width: 20mm; }
+    .operations .closing { break-before: avoid; border-bottom: none; }
+    .closing td { padding-top: 8pt; font-weight: 700; }
     .excluded .amount { color: ${colors.textSecondary}; }
     .failed .amount { text-decoration: line-through; }
   `;

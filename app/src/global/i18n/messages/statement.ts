@@ -73,7 +73,8 @@ export const statementMessages = defineMessages({
         settlement: 'Выплата заработной платы',
       },
       deductionDetails: 'НДФЛ {{tax}}; другие {{other}}',
-      settlementDetails: 'за {{start}}–{{end}}; начислено {{gross}}; зачтено {{withheld}}',
+      settlementDetails:
+        'за {{start}}–{{end}}; начислено\u00A0{{gross}}; зачтено\u00A0{{withheld}}',
       failed: 'Не выполнен, в итоги не входит',
       inFlight: 'В обработке, в итоги не входит',
       noOperations: 'За этот период операций нет.',
@@ -156,7 +157,7 @@ export const statementMessages = defineMessages({
         settlement: 'Salary settlement',
       },
       deductionDetails: 'income tax {{tax}}; other {{other}}',
-      settlementDetails: 'for {{start}}–{{end}}; gross {{gross}}; withheld {{withheld}}',
+      settlementDetails: 'for {{start}}–{{end}}; gross\u00A0{{gross}}; withheld\u00A0{{withheld}}',
       failed: 'Failed, not counted',
       inFlight: 'In progress, not counted',
       noOperations: 'There are no operations in this period.',
