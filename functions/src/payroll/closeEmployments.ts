@@ -21,7 +21,7 @@ export function closeEmployments(
       for (const [employmentId, employment] of employments) {
         const update = getUpdate(employment);
         if (update.closures.length === 0) continue;
-        writeLedgerUpdate(context, transaction, employmentId, update);
+        writeLedgerUpdate(context, transaction, employmentId, update, employment);
         updates.push(update);
       }
       return updates;

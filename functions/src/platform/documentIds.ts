@@ -6,7 +6,7 @@ const NAMESPACE = parseUuid('6f1d3c0e-58a4-4b7e-9d52-2c8e7a41b903');
 
 /** Hashed ids make repeated writes idempotent and spread them over the key range. */
 function createDocumentId(...keyParts: string[]): string {
-  return createUuidV5(keyParts.join('/'), NAMESPACE);
+  return createUuidV5(Buffer.from(keyParts.join('/')), NAMESPACE);
 }
 
 export function getEmployerId(inn: string): string {

@@ -27,6 +27,7 @@ function readTable(kind: ImportKind, bytes: Buffer, delimiter: string): TableRea
       relax_column_count: true,
       relax_quotes: true,
       skip_empty_lines: true,
+      ltrim: true,
       on_record(values: string[], { records, empty_lines }) {
         // A spreadsheet counts empty lines, but not the line breaks inside a quoted cell.
         const rowNumber = records + empty_lines;

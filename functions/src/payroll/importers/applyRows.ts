@@ -50,7 +50,8 @@ async function applyBatch<Values>(
     }
     const { employmentId, employment, closures } = employee;
     if (isChanged && employment && !context.isDryRun) {
-      writeLedgerUpdate(context, transaction, employmentId, { employment, closures });
+      const stored = storedEmployments.get(employmentId);
+      writeLedgerUpdate(context, transaction, employmentId, { employment, closures }, stored);
     }
   }
   if (!context.isDryRun) applier.flushWrites?.();

@@ -32,15 +32,6 @@ export function toRegisterEntry(update: LedgerUpdate, periodEnd: CalendarDate): 
   return { employment: update.employment, closure };
 }
 
-/** After its final close, an employment closes again only for a refund or for days still unpaid. */
-function isClosable(employment: Employment): boolean {
-  return (
-    !isFinallyClosed(employment) ||
-    employment.refund_due_kopecks > 0 ||
-    Object.keys(employment.open_days).length > 0
-  );
-}
-
 /** Applies the due closes, then closes the remaining days through `periodEnd` as one period. */
 export function closeForRegister(
   context: PayrollContext,
@@ -48,7 +39,8 @@ export function closeForRegister(
   periodEnd: CalendarDate,
 ): LedgerUpdate {
   const due = getDueUpdate(context, stored);
-  if (!isClosable(due.employment)) return due;
+  // After its final close, an employment closes again only to report a refund exactly once.
+  if (isFinallyClosed(due.employment) && due.employment.refund_due_kopecks === 0) return due;
   const { employment, closures } = closePeriod(due.employment, context.employer, periodEnd);
   return { employment, closures: [...due.closures, ...closures] };
 }
