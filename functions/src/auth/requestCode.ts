@@ -8,6 +8,7 @@ import {
 import type { WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { findUserByPhone } from '../accounts/accountQueries';
+import { readSnapshots } from '../platform/readSnapshots';
 import {
   assertNoneExhausted,
   getCounter,
@@ -67,10 +68,14 @@ async function storeCode(
     getCounter(context, 'codesPerAddress', calculateHmac(context, clientAddress), phoneHash),
   ];
   const unknownPhoneCounter = getCounter(context, 'codesToUnknownPhones', 'all', phoneHash);
-  const [snapshot, userSnapshot, exhaustedCounters] = await Promise.all([
+  const allCounters = [...counters, unknownPhoneCounter];
+  const [snapshot, userSnapshot, counterSnapshots] = await Promise.all([
     reference.get(),
     findUserByPhone(firestore, phone),
-    listExhaustedCounters(firestore, [...counters, unknownPhoneCounter]),
+    readSnapshots(
+      firestore,
+      allCounters.map((counter) => counter.reference),
+    ),
   ]);
 
   const now = clock();
@@ -79,6 +84,7 @@ async function storeCode(
   if (previous && previous.resend_available_at > now) {
     throw createTemporaryRefusal('resend_too_soon', previous.resend_available_at, now);
   }
+  const exhaustedCounters = listExhaustedCounters(allCounters, counterSnapshots);
   assertNoneExhausted(
     exhaustedCounters.filter((counter) => counter !== unknownPhoneCounter),
     now,

@@ -20,6 +20,7 @@ import {
   getUsers,
 } from '../platform/collections';
 import { getEmployerId, getEmploymentId } from '../platform/documentIds';
+import { readSnapshots } from '../platform/readSnapshots';
 import type { ServerContext } from '../platform/serverContext';
 import {
   assertNoneExhausted,
@@ -31,14 +32,15 @@ import { readUserEmployment } from './readUserEmployment';
 
 interface MatchRequest {
   userId: string;
+  employerId: string;
   employmentId: string;
   birthDate: CalendarDate;
-  settings: EmployerSettings;
 }
 
 function matchesRosterEntry(
   entry: RosterEntry,
-  { birthDate, settings }: MatchRequest,
+  settings: EmployerSettings,
+  birthDate: CalendarDate,
   phone: string | null,
 ): boolean {
   const isPhoneAccepted =
@@ -50,37 +52,54 @@ function matchesRosterEntry(
 async function linkEmployment(
   context: ServerContext,
   transaction: Transaction,
-  request: MatchRequest,
+  { userId, employerId, employmentId, birthDate }: MatchRequest,
 ): Promise<boolean> {
   const { firestore, clock } = context;
-  const { userId, employmentId } = request;
-  const { user, employment: current } = await readUserEmployment(firestore, transaction, userId);
+  // The id is derived from the personnel number, so an unknown number is limited like a known one.
+  const counters = [
+    getCounter(context, 'failedMatchesPerUser', userId),
+    getCounter(context, 'failedMatchesPerPersonnelNumber', employmentId),
+  ];
+  const [
+    userSnapshot,
+    employerSnapshot,
+    settingsSnapshot,
+    entrySnapshot,
+    employmentSnapshot,
+    ...counterSnapshots
+  ] = await readSnapshots(transaction, [
+    getUsers(firestore).doc(userId),
+    getEmployers(firestore).doc(employerId),
+    getEmployerSettings(firestore).doc(employerId),
+    getRosterEntries(firestore).doc(employmentId),
+    getEmployments(firestore).doc(employmentId),
+    ...counters.map(({ reference }) => reference),
+  ]);
+
+  const { user, employment: current } = await readUserEmployment(
+    firestore,
+    transaction,
+    userSnapshot,
+  );
   if (current?.id === employmentId) return true;
+  if (!employerSnapshot.data()?.connected) {
+    throw createRefusal({ code: 'employer_not_connected' }, 'No connected employer has this inn');
+  }
   if (current && current.status !== 'ended') {
     throw createRefusal(
       { code: 'already_linked' },
       `uid=${userId} is linked to an employment with status=${current.status}`,
     );
   }
-
-  // The id is derived from the personnel number, so an unknown number is limited like a known one.
-  const counters = [
-    getCounter(context, 'failedMatchesPerUser', userId),
-    getCounter(context, 'failedMatchesPerPersonnelNumber', employmentId),
-  ];
-  const [exhaustedCounters, entrySnapshot, employmentSnapshot] = await Promise.all([
-    listExhaustedCounters(transaction, counters),
-    transaction.get(getRosterEntries(firestore).doc(employmentId)),
-    transaction.get(getEmployments(firestore).doc(employmentId)),
-  ]);
   const now = clock();
-  assertNoneExhausted(exhaustedCounters, now);
+  assertNoneExhausted(listExhaustedCounters(counters, counterSnapshots), now);
 
+  const settings = getRequiredData(settingsSnapshot);
   const entry = entrySnapshot.data();
   const employment = employmentSnapshot.data();
   // A rehired employee still owns the employment.
   const isLinkable = employment && (employment.user_id ?? userId) === userId;
-  if (!isLinkable || !entry || !matchesRosterEntry(entry, request, user.phone)) {
+  if (!isLinkable || !entry || !matchesRosterEntry(entry, settings, birthDate, user.phone)) {
     incrementCounters(transaction, counters);
     return false;
   }
@@ -114,21 +133,10 @@ export async function matchEmployment(
   userId: string,
   { inn, personnelNo, birthDate }: CallableRequestData<'matchEmployment'>,
 ): Promise<CallableResponses['matchEmployment']> {
-  const { firestore } = context;
   const employerId = getEmployerId(inn);
-  // Read outside the transaction, so that concurrent matches of colleagues share no lock.
-  const [employerSnapshot, settingsSnapshot] = await Promise.all([
-    getEmployers(firestore).doc(employerId).get(),
-    getEmployerSettings(firestore).doc(employerId).get(),
-  ]);
-  if (!employerSnapshot.data()?.connected) {
-    throw createRefusal({ code: 'employer_not_connected' }, `inn=${inn} is not connected`);
-  }
-
   const employmentId = getEmploymentId(employerId, personnelNo);
-  const request = { userId, employmentId, birthDate, settings: getRequiredData(settingsSnapshot) };
-  const isLinked = await firestore.runTransaction((transaction) =>
-    linkEmployment(context, transaction, request),
+  const isLinked = await context.firestore.runTransaction((transaction) =>
+    linkEmployment(context, transaction, { userId, employerId, employmentId, birthDate }),
   );
   if (!isLinked) {
     throw createRefusal(

@@ -4,7 +4,7 @@ import {
   type CallableResponses,
 } from '@poluchka/domain';
 import { createRefusal } from '../platform/callable';
-import { getEmployers, getEmployments, getRequiredData } from '../platform/collections';
+import { getEmployers, getEmployments, getRequiredData, getUsers } from '../platform/collections';
 import type { ServerContext } from '../platform/serverContext';
 import { readUserEmployment } from './readUserEmployment';
 
@@ -14,7 +14,8 @@ export function setPersonalLimit(
   { limitPct }: CallableRequestData<'setPersonalLimit'>,
 ): Promise<CallableResponses['setPersonalLimit']> {
   return firestore.runTransaction(async (transaction) => {
-    const { employment } = await readUserEmployment(firestore, transaction, userId);
+    const userSnapshot = await transaction.get(getUsers(firestore).doc(userId));
+    const { employment } = await readUserEmployment(firestore, transaction, userSnapshot);
     if (!employment || employment.status === 'ended') {
       throw createRefusal(
         { code: 'employment_inactive' },

@@ -1,10 +1,10 @@
-import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
-/** `transaction.getAll` for documents of different types: one round trip, typed by position. */
+/** `getAll` of Firestore or of a transaction, for documents of different types, typed by index. */
 export async function readSnapshots<DataTypes extends unknown[]>(
-  transaction: Transaction,
+  reader: Pick<Firestore, 'getAll'>,
   references: [...{ [Index in keyof DataTypes]: DocumentReference<DataTypes[Index]> }],
 ): Promise<{ [Index in keyof DataTypes]: DocumentSnapshot<DataTypes[Index]> }> {
-  const snapshots = await transaction.getAll(...(references as DocumentReference<unknown>[]));
+  const snapshots = await reader.getAll(...(references as DocumentReference[]));
   return snapshots as { [Index in keyof DataTypes]: DocumentSnapshot<DataTypes[Index]> };
 }

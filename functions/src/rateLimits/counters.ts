@@ -3,10 +3,9 @@ import { instantSchema } from '@poluchka/domain';
 import {
   FieldValue,
   type DocumentReference,
-  type Firestore,
+  type DocumentSnapshot,
   type PartialWithFieldValue,
   type SetOptions,
-  type Transaction,
 } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { defineCollection } from '../platform/collections';
@@ -55,12 +54,11 @@ export function getCounter(
   };
 }
 
-/** A transaction as `reader` makes the limits exact, and serializes the requests of a subject. */
-export async function listExhaustedCounters(
-  reader: Firestore | Transaction,
+/** `snapshots` holds the documents of `counters`, in the same order. */
+export function listExhaustedCounters(
   counters: Counter[],
-): Promise<Counter[]> {
-  const snapshots = await reader.getAll(...counters.map(({ reference }) => reference));
+  snapshots: DocumentSnapshot<CounterDocument>[],
+): Counter[] {
   return counters.filter(
     ({ capacity }, index) => (snapshots[index]?.data()?.count ?? 0) >= capacity,
   );

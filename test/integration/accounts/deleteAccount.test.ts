@@ -1,6 +1,6 @@
 import { getInterestRequestId } from '@poluchka/domain';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
+import { deleteApp } from 'firebase/app';
+import { signInWithCustomToken } from 'firebase/auth';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { queryUserCards } from '../../../functions/src/accounts/accountQueries';
 import { deleteAccount } from '../../../functions/src/accounts/deleteAccount';
@@ -8,6 +8,7 @@ import { matchEmployment } from '../../../functions/src/employments/matchEmploym
 import { setPersonalLimit } from '../../../functions/src/employments/setPersonalLimit';
 import { getAccruals, getInterestRequests } from '../../../functions/src/platform/collections';
 import { processWithdrawal } from '../../../functions/src/withdrawals/processWithdrawal';
+import { connectClientAuth } from '../../support/clientAuth';
 import { createRandomPhone } from '../../support/randomData';
 import { createTestContext } from '../../support/testContext';
 import { getMatchData, getRefusal, getUser, setUpBackend, START_TIME } from './accountFixtures';
@@ -18,12 +19,8 @@ const employer = await backend.createEmployer();
 
 /** Signs in with the client SDK, which creates the Auth user and a refresh token. */
 async function signInClient(token: string) {
-  const app = initializeApp({ projectId: backend.projectId, apiKey: 'emulator' }, token);
-  onTestFinished(() => deleteApp(app));
-  const auth = getAuth(app);
-  connectAuthEmulator(auth, `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`, {
-    disableWarnings: true,
-  });
+  const auth = connectClientAuth(backend.projectId);
+  onTestFinished(() => deleteApp(auth.app));
   return (await signInWithCustomToken(auth, token)).user;
 }
 

@@ -1,4 +1,4 @@
-import type { CalendarDate, Employment, LedgerUpdate } from '@poluchka/domain';
+import type { Employment, LedgerUpdate } from '@poluchka/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type * as z from 'zod';
 import type { RowProblem, RowResult } from '../importReport';
