@@ -1,19 +1,23 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Resvg } from '@resvg/resvg-js';
+import sharp from 'sharp';
+import { ROOT_DIRECTORY, runScript } from '../scripts/processes';
 import { ANIMATIONS } from './animations';
 import { createImageSvg, IMAGES } from './images';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../app/assets');
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'app/assets');
 const ANIMATION_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'animations');
 
-mkdirSync(ANIMATION_DIRECTORY, { recursive: true });
-
-for (const [name, options] of Object.entries(IMAGES)) {
-  const renderer = new Resvg(createImageSvg(options), { font: { loadSystemFonts: false } });
-  writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.png`), renderer.render().asPng());
-}
-
-for (const [name, animation] of Object.entries(ANIMATIONS)) {
-  writeFileSync(path.join(ANIMATION_DIRECTORY, `${name}.json`), `${JSON.stringify(animation)}\n`);
-}
+runScript(async () => {
+  await mkdir(ANIMATION_DIRECTORY, { recursive: true });
+  for (const [name, options] of Object.entries(IMAGES)) {
+    const svg = Buffer.from(createImageSvg(options));
+    await sharp(svg)
+      .png({ compressionLevel: 9 })
+      .toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
+  }
+  for (const [name, animation] of Object.entries(ANIMATIONS)) {
+    await writeFile(path.join(ANIMATION_DIRECTORY, `${name}.json`), JSON.stringify(animation));
+  }
+  return 0;
+});

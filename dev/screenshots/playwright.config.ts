@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import testConfig from '../../playwright.config';
+import { ROOT_DIRECTORY } from '../scripts/processes';
+
+export default defineConfig({
+  ...testConfig,
+  testDir: '.',
+  testMatch: 'captureScreenshots.ts',
+  outputDir: '../../test-results/screenshots',
+  globalTeardown: undefined,
+  use: { ...testConfig.use, deviceScaleFactor: 2 },
+  webServer: [testConfig.webServer ?? []]
+    .flat()
+    .map((server) => ({ ...server, cwd: ROOT_DIRECTORY })),
+});
