@@ -10,7 +10,7 @@ function convertRubles(rubles: number): Kopecks {
   return toKopecks(rubles * KOPECKS_PER_RUBLE);
 }
 
-const PRESET_AMOUNTS = [100, 300, 500, 1000, 2000, 3000, 5000, 10_000].map(convertRubles);
+const PRESET_AMOUNTS = [100, 300, 500, 1000, 3000, 5000].map(convertRubles);
 const SLIDER_STEPS = [1, 10, 50, 100, 500, 1000, 5000].map(convertRubles);
 const MAX_SLIDER_STEP = convertRubles(10_000);
 

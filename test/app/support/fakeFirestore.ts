@@ -20,6 +20,7 @@ function createSnapshot(path: string, fromCache = false): object {
     metadata: { fromCache, hasPendingWrites: false },
     exists: () => documents.has(path) && !fromCache,
     data: () => documents.get(path),
+    get: (fieldName: string) => Reflect.get(documents.get(path) ?? {}, fieldName),
     docs: [...documents.keys()]
       .filter((key) => key.startsWith(`${path}/`) && !fromCache)
       .map((key) => createSnapshot(key)),

@@ -1,8 +1,9 @@
 import type { Kopecks } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../global/theme';
+import { colors, spacing, typography } from '../../global/theme';
 import { AppText } from '../AppText/AppText';
+import { useFontScale } from '../AppText/useFontScale';
 import { Icon, type IconName } from '../Icon/Icon';
 import { MoneyText } from '../MoneyText/MoneyText';
 import { SplitRow } from '../SplitRow/SplitRow';
@@ -42,11 +43,12 @@ export function DetailRow({
   isEmphasized = false,
   testID,
 }: DetailRowProps): ReactElement {
+  const lineHeight = typography.label.lineHeight * useFontScale();
   return (
     <View accessible style={styles.container} testID={testID}>
       <View style={styles.row}>
         {icon && (
-          <View style={styles.icon}>
+          <View style={[styles.icon, { height: lineHeight }]}>
             <Icon
               name={icon}
               size={ICON_SIZE}
@@ -75,7 +77,7 @@ export function DetailRow({
 const styles = StyleSheet.create({
   container: { gap: 2 },
   row: { flexDirection: 'row', gap: spacing.sm },
-  icon: { paddingTop: 1 },
+  icon: { justifyContent: 'center' },
   value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
   indentedCaption: { paddingLeft: ICON_SIZE + spacing.sm },
 });

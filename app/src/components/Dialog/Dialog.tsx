@@ -8,6 +8,7 @@ import { Animation, type AnimationName } from '../Animation/Animation';
 import { AppText } from '../AppText/AppText';
 import { Button, type ButtonProps } from '../Button/Button';
 import { Divider } from '../Divider/Divider';
+import { useAnnouncement } from '../Notice/useAnnouncement';
 import { Overlay } from '../Overlay/Overlay';
 import { useOverlayTransition } from '../Overlay/useOverlayTransition';
 
@@ -44,6 +45,7 @@ export function Dialog({
     opacity: progress.get(),
     transform: [{ scale: interpolate(progress.get(), [0, 1], [0.95, 1]) }],
   }));
+  useAnnouncement(isVisible ? title : undefined);
 
   function handleDismiss(): void {
     if (!action?.isLoading) onDismiss();

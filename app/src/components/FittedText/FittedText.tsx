@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import { MAX_FONT_SCALE, typography } from '../../global/theme';
+import { typography } from '../../global/theme';
 import { AppText, type AppTextProps } from '../AppText/AppText';
+import { useFontScale } from '../AppText/useFontScale';
 
 const SHRINK_FACTOR = 0.9;
 const MIN_FONT_SIZE = 10;
@@ -23,12 +24,12 @@ export function FittedText({
   children,
   ...textProps
 }: FittedTextProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   // Digits are tabular, so amounts of equal length have equal width and share one measurement.
   const layoutKey = `${variant}:${children.length}:${width}:${fontScale}`;
   const [fit, setFit] = useState<{ layoutKey: string; scale: number }>();
-  const initialScale = Math.min(fontScale, MAX_FONT_SCALE);
-  const scale = fit?.layoutKey === layoutKey ? fit.scale : initialScale;
+  const scale = fit?.layoutKey === layoutKey ? fit.scale : fontScale;
   const fontSize = typography[variant].fontSize * scale;
   const lineHeight = typography[variant].lineHeight * scale;
 
@@ -42,7 +43,7 @@ export function FittedText({
   return (
     // The container keeps the initial line height, so that adjacent columns stay aligned. It also
     // absorbs `alignItems: 'stretch'` of a row, which would be mistaken for wrapping.
-    <View style={[styles.container, { minHeight: typography[variant].lineHeight * initialScale }]}>
+    <View style={[styles.container, { minHeight: typography[variant].lineHeight * fontScale }]}>
       <AppText
         {...textProps}
         variant={variant}

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../global/theme';
+import { useFontScale } from '../AppText/useFontScale';
 
 interface GridProps {
   /** The count at the default text size. Large text reduces it. */
@@ -11,7 +12,7 @@ interface GridProps {
 
 /** Equal-width columns. A child with `flexGrow: 1` fills the height of its row. */
 export function Grid({ columnCount = 2, gap = spacing.md, children }: GridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const scaledColumnCount = Math.max(1, Math.round(columnCount / Math.max(1, fontScale)));
   const cells = Children.toArray(children);
   const rows = Array.from({ length: Math.ceil(cells.length / scaledColumnCount) }, (_, rowIndex) =>

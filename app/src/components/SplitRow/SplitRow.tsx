@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../global/theme';
+import { useFontScale } from '../AppText/useFontScale';
 
 /** Fits a 12-letter word at font size 14. */
 const MIN_LEADING_WIDTH = 100;
@@ -17,7 +18,7 @@ export function SplitRow({
   trailing,
   align = 'flex-start',
 }: SplitRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={[styles.row, { alignItems: align }]}>
       <View style={[styles.leading, { flexBasis: MIN_LEADING_WIDTH * fontScale }]}>{children}</View>

@@ -76,4 +76,6 @@ export function WithdrawAction({
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: spacing.md, paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  container: { gap: spacing.md, paddingTop: spacing.md },
+});

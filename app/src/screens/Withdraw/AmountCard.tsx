@@ -46,7 +46,6 @@ export function AmountCard({ account, form }: AmountFormProps): ReactElement {
         inputMode="decimal"
         returnKeyType="done"
         autoComplete="off"
-        selectTextOnFocus
         maxLength={MAX_INPUT_LENGTH}
         hint={t('amount.hint', bounds)}
         error={errorCode ? t(`amountErrors.${errorCode}`, bounds) : undefined}

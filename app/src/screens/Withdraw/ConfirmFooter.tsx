@@ -1,4 +1,3 @@
-import { addKopecks } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText';
@@ -18,7 +17,7 @@ interface ConfirmFooterProps extends AmountFormProps {
   onConfirm: () => void;
 }
 
-/** The main button, below either the cost of the withdrawal or the reason that blocks it. */
+/** The main button, below either the card and the fee or the reason that disables it. */
 export function ConfirmFooter({
   account,
   form,
@@ -32,9 +31,8 @@ export function ConfirmFooter({
   const { formatVisibleMoney } = useFormatters();
   const { isOffline } = useConnectivity();
   const describeCard = useCardDescription(account);
-  const { amountKopecks, errorCode } = useEnteredAmount({ account, form });
-  const feeKopecks = account.employer.fee_fixed_kopecks;
-  const fee = formatVisibleMoney(feeKopecks);
+  const { errorCode } = useEnteredAmount({ account, form });
+  const fee = formatVisibleMoney(account.employer.fee_fixed_kopecks);
 
   function getBlockingReason(): string | null {
     if (isSending) return null;
@@ -46,10 +44,9 @@ export function ConfirmFooter({
   }
 
   const blockingReason = getBlockingReason();
-  const costText =
-    amountKopecks === null
-      ? t('footer.fee', { fee })
-      : t('footer.cost', { fee, total: formatVisibleMoney(addKopecks(amountKopecks, feeKopecks)) });
+  const costText = card
+    ? t('footer.cardAndFee', { last4: card.last4, fee })
+    : t('footer.fee', { fee });
 
   return (
     <>

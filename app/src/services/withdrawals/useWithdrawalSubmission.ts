@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useCallback, useMemo } from 'react';
 import type { Account } from '../account/useAccount';
 import { useFirestore } from '../firebase/useFirestore';
+import { HISTORY_KEY } from '../query/queryKeys';
 import { useSession, useUserId } from '../session/useSession';
 import {
   findRequestResult,
@@ -42,6 +43,11 @@ function isUnresolved(submission: Submission | null | undefined): boolean {
   return submission?.outcome === 'sending' || submission?.outcome === 'unknown';
 }
 
+/** A commit can reach the server after its timeout, so `not_sent` is checked on account changes. */
+function needsLookup(submission: Submission | null | undefined): boolean {
+  return isUnresolved(submission) || submission?.outcome === 'not_sent';
+}
+
 function createRequest(
   userId: string,
   { account, cardId, amountKopecks }: WithdrawalDraft,
@@ -71,7 +77,7 @@ export function useWithdrawalSubmission(): WithdrawalSubmission {
   const firestore = useFirestore();
   const userId = useUserId();
   const { employmentId } = useSession();
-  const queryKey = useMemo(() => ['withdrawalSubmission', employmentId], [employmentId]);
+  const queryKey = useMemo(() => [HISTORY_KEY, 'submission', employmentId], [employmentId]);
   const mutationFilter = { mutationKey: queryKey };
   const isSending = useIsMutating(mutationFilter) > 0;
 
@@ -91,12 +97,13 @@ export function useWithdrawalSubmission(): WithdrawalSubmission {
     async queryFn() {
       const current = getSubmission();
       // A read that overlaps a commit could miss it and report `not_sent`.
-      if (!current || !isUnresolved(current) || client.isMutating(mutationFilter)) return current;
-      return recordResult(current.request, await findRequestResult(firestore, current.request));
+      if (!current || !needsLookup(current) || client.isMutating(mutationFilter)) return current;
+      const result = await findRequestResult(firestore, current.request);
+      return result.outcome === 'unknown' ? current : recordResult(current.request, result);
     },
-    enabled: (query) => !isSending && isUnresolved(query.state.data),
-    staleTime: 0,
-    refetchInterval: LOOKUP_INTERVAL_MS,
+    enabled: ({ state }) => !isSending && needsLookup(state.data),
+    staleTime: ({ state }) => (isUnresolved(state.data) ? 0 : Infinity),
+    refetchInterval: ({ state }) => isUnresolved(state.data) && LOOKUP_INTERVAL_MS,
   });
 
   const { mutate } = useMutation({
@@ -126,9 +133,10 @@ export function useWithdrawalSubmission(): WithdrawalSubmission {
   }
 
   const dismissSubmission = useCallback(() => {
-    client.setQueryData<Submission | null>(queryKey, (current) =>
-      isUnresolved(current) ? current : null,
-    );
+    if (isUnresolved(client.getQueryData<Submission | null>(queryKey))) return;
+    // A lookup in progress would restore the submission.
+    void client.cancelQueries({ queryKey });
+    client.setQueryData(queryKey, null);
   }, [client, queryKey]);
 
   // `sending` without a mutation was restored after the process ended during the request.

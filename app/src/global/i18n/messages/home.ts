@@ -16,7 +16,7 @@ export const homeMessages = defineMessages({
       workedDays: 'Отработано дней',
       reportedThrough: 'данные по {{date}}',
       withdrawn: 'Получено заранее',
-      withdrawnCaption: 'вместе с комиссией',
+      withdrawnCaption: 'с комиссией',
       nextPayDate: 'День зарплаты',
       today: 'сегодня',
       inDays_one: 'через {{count}} день',

@@ -32,7 +32,7 @@ export const withdrawMessages = defineMessages({
     },
     footer: {
       fee: 'Комиссия {{fee}}',
-      cost: 'Комиссия {{fee}} · из зарплаты {{total}}',
+      cardAndFee: 'На карту ••\u00A0{{last4}} · комиссия {{fee}}',
       invalidAmount: 'Исправьте сумму, чтобы продолжить',
       cardsNotLoaded: 'Ваши карты ещё не загрузились',
     },
@@ -130,7 +130,7 @@ export const withdrawMessages = defineMessages({
     },
     footer: {
       fee: 'Fee {{fee}}',
-      cost: 'Fee {{fee}} · from your salary {{total}}',
+      cardAndFee: 'To card ••\u00A0{{last4}} · fee {{fee}}',
       invalidAmount: 'Correct the amount to continue',
       cardsNotLoaded: 'Your cards have not loaded yet',
     },
