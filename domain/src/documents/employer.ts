@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { calendarDateSchema } from '../calendar/calendarDate';
 import { payDaysSchema } from '../calendar/payCalendar';
 import { timeZoneSchema } from '../calendar/timeZones';
 import { kopecksSchema } from '../money/kopecks';
@@ -20,7 +21,13 @@ export const employerSchema = z.object({
 export type Employer = z.infer<typeof employerSchema>;
 
 /** `employerSettings/{employer_id}` */
-export const employerSettingsSchema = z.object({ require_roster_phone: z.boolean() });
+export const employerSettingsSchema = z.object({
+  require_roster_phone: z.boolean(),
+  /** Oldest first. A settlement is keyed by the pay days that were in effect on its pay date. */
+  previous_pay_days: z
+    .array(z.object({ pay_days: payDaysSchema, replaced_on: calendarDateSchema }))
+    .default([]),
+});
 export type EmployerSettings = z.infer<typeof employerSettingsSchema>;
 
 /** `employerApiKeys/{SHA-256 of the key}` */

@@ -1,4 +1,3 @@
-import type { CallableOptions } from 'firebase-functions/https';
 import { defineCallable, requireUserId } from '../platform/callable';
 import { deleteAccount, type AccountContext } from './deleteAccount';
 
@@ -6,12 +5,9 @@ export interface AccountFunctions {
   deleteAccount: ReturnType<typeof defineCallable<'deleteAccount'>>;
 }
 
-export function createAccountFunctions(
-  context: AccountContext,
-  options: CallableOptions,
-): AccountFunctions {
+export function createAccountFunctions(context: AccountContext): AccountFunctions {
   return {
-    deleteAccount: defineCallable('deleteAccount', options, async (_data, request) => {
+    deleteAccount: defineCallable('deleteAccount', async (_data, request) => {
       await deleteAccount(context, requireUserId(request));
       return {};
     }),

@@ -1,5 +1,5 @@
-import type { CallableOptions } from 'firebase-functions/https';
 import { defineCallable } from '../platform/callable';
+import type { Secrets } from '../platform/functionOptions';
 import type { AuthContext } from './AuthContext';
 import { getClientAddress } from './getClientAddress';
 import { requestCode } from './requestCode';
@@ -10,14 +10,24 @@ export interface AuthFunctions {
   verifyCode: ReturnType<typeof defineCallable<'verifyCode'>>;
 }
 
-export function createAuthFunctions(context: AuthContext, options: CallableOptions): AuthFunctions {
+export function createAuthFunctions(
+  context: AuthContext,
+  { loginCode = [], smsGateway = [] }: Secrets = {},
+): AuthFunctions {
   return {
-    requestCode: defineCallable('requestCode', options, (data, { rawRequest }) =>
-      requestCode(context, data, getClientAddress(rawRequest.headers['x-forwarded-for'])),
+    requestCode: defineCallable(
+      'requestCode',
+      (data, { rawRequest }) =>
+        requestCode(context, data, getClientAddress(rawRequest.headers['x-forwarded-for'])),
+      [...loginCode, ...smsGateway],
     ),
-    verifyCode: defineCallable('verifyCode', options, async (data) => {
-      const { token } = await verifyCode(context, data);
-      return { token };
-    }),
+    verifyCode: defineCallable(
+      'verifyCode',
+      async (data) => {
+        const { token } = await verifyCode(context, data);
+        return { token };
+      },
+      loginCode,
+    ),
   };
 }

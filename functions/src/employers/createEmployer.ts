@@ -1,10 +1,9 @@
 import { createNameTokens } from '@poluchka/domain';
-import { getEmployers } from '../platform/collections';
+import { getEmployers, getEmployerSettings } from '../platform/collections';
 import { getEmployerId } from '../platform/documentIds';
 import type { ServerContext } from '../platform/serverContext';
 import { issueApiKey, type EmployerCredentials } from './apiKeys';
 import { newEmployerSchema, SYSTEM_ACTOR, type NewEmployer } from './employerInput';
-import { getPayrollSettings } from './loadEmployer';
 import { writeAuditEvent } from './writeAuditEvent';
 
 export async function createEmployer(
@@ -25,7 +24,7 @@ export async function createEmployer(
       );
     }
     transaction.create(reference, { ...employer, name_tokens: createNameTokens(employer.name) });
-    transaction.create(getPayrollSettings(firestore).doc(employerId), {
+    transaction.create(getEmployerSettings(firestore).doc(employerId), {
       require_roster_phone,
       previous_pay_days: [],
     });

@@ -1,29 +1,12 @@
-import {
-  calendarDateSchema,
-  employerSettingsSchema,
-  payDaysSchema,
-  type Employer,
-} from '@poluchka/domain';
+import type { Employer, EmployerSettings } from '@poluchka/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import * as z from 'zod';
-import { defineCollection, getEmployers, getRequiredData } from '../platform/collections';
+import { getEmployers, getEmployerSettings, getRequiredData } from '../platform/collections';
 import { getEmployerId } from '../platform/documentIds';
-
-const payrollSettingsSchema = employerSettingsSchema.extend({
-  /** Oldest first. A settlement is keyed by the pay days that were in effect on its pay date. */
-  previous_pay_days: z
-    .array(z.object({ pay_days: payDaysSchema, replaced_on: calendarDateSchema }))
-    .default([]),
-});
-export type PayrollSettings = z.infer<typeof payrollSettingsSchema>;
-
-/** `employerSettings` with the fields that only the payroll feed reads. */
-export const getPayrollSettings = defineCollection('employerSettings', payrollSettingsSchema);
 
 export interface EmployerRecord {
   employerId: string;
   employer: Employer;
-  settings: PayrollSettings;
+  settings: EmployerSettings;
 }
 
 async function findEmployer(
@@ -32,7 +15,7 @@ async function findEmployer(
 ): Promise<EmployerRecord | undefined> {
   const [employerSnapshot, settingsSnapshot] = await Promise.all([
     getEmployers(firestore).doc(employerId).get(),
-    getPayrollSettings(firestore).doc(employerId).get(),
+    getEmployerSettings(firestore).doc(employerId).get(),
   ]);
   const employer = employerSnapshot.data();
   return employer && { employerId, employer, settings: getRequiredData(settingsSnapshot) };

@@ -3,11 +3,11 @@ import { createNameTokens, getLocalDate, type Employer } from '@poluchka/domain'
 import type { Transaction } from 'firebase-admin/firestore';
 import type * as z from 'zod';
 import { closeEmployerDuePeriods } from '../payroll/closeDuePeriods';
-import { getEmployers, getRequiredData } from '../platform/collections';
+import { getEmployers, getEmployerSettings, getRequiredData } from '../platform/collections';
 import { readSnapshots } from '../platform/readSnapshots';
 import type { ServerContext } from '../platform/serverContext';
 import { employerFieldsSchema, SYSTEM_ACTOR, type EmployerChanges } from './employerInput';
-import { getPayrollSettings, loadEmployerByInn } from './loadEmployer';
+import { loadEmployerByInn } from './loadEmployer';
 import { rebuildMonthlyTotals } from './rebuildMonthlyTotals';
 import { writeAuditEvent } from './writeAuditEvent';
 
@@ -20,7 +20,7 @@ async function writeChanges(
 ): Promise<EmployerFields> {
   const [employerSnapshot, settingsSnapshot] = await readSnapshots(transaction, [
     getEmployers(context.firestore).doc(employerId),
-    getPayrollSettings(context.firestore).doc(employerId),
+    getEmployerSettings(context.firestore).doc(employerId),
   ]);
   const employer = getRequiredData(employerSnapshot);
   const settings = getRequiredData(settingsSnapshot);

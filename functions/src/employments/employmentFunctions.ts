@@ -1,4 +1,3 @@
-import type { CallableOptions } from 'firebase-functions/https';
 import { defineCallable, requireUserId } from '../platform/callable';
 import type { ServerContext } from '../platform/serverContext';
 import { matchEmployment } from './matchEmployment';
@@ -9,15 +8,12 @@ export interface EmploymentFunctions {
   setPersonalLimit: ReturnType<typeof defineCallable<'setPersonalLimit'>>;
 }
 
-export function createEmploymentFunctions(
-  context: ServerContext,
-  options: CallableOptions,
-): EmploymentFunctions {
+export function createEmploymentFunctions(context: ServerContext): EmploymentFunctions {
   return {
-    matchEmployment: defineCallable('matchEmployment', options, (data, request) =>
+    matchEmployment: defineCallable('matchEmployment', (data, request) =>
       matchEmployment(context, requireUserId(request), data),
     ),
-    setPersonalLimit: defineCallable('setPersonalLimit', options, (data, request) =>
+    setPersonalLimit: defineCallable('setPersonalLimit', (data, request) =>
       setPersonalLimit(context, requireUserId(request), data),
     ),
   };

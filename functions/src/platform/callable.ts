@@ -1,6 +1,7 @@
 import {
   CALLABLE_ERROR_CODES,
   callableRequestSchemas,
+  FUNCTIONS_REGION,
   type CallableErrorCode,
   type CallableErrorDetails,
   type CallableName,
@@ -50,13 +51,13 @@ function parseRequestData<Name extends CallableName>(
 /** Defines a callable whose data is validated with the schema that the app also uses. */
 export function defineCallable<Name extends CallableName>(
   name: Name,
-  options: CallableOptions,
   handleRequest: (
     data: CallableRequestData<Name>,
     request: CallableRequest<unknown>,
   ) => Promise<CallableResponses[Name]>,
+  secrets: CallableOptions['secrets'] = [],
 ): CallableFunction<unknown, Promise<CallableResponses[Name]>> {
-  return onCall(options, async (request) =>
+  return onCall({ region: FUNCTIONS_REGION, secrets }, async (request) =>
     handleRequest(parseRequestData(name, request.data), request),
   );
 }

@@ -1,9 +1,9 @@
-import type { CallableResponses } from '@poluchka/domain';
-import { onDocumentCreated, type DocumentOptions } from 'firebase-functions/firestore';
-import type { CallableFunction } from 'firebase-functions/https';
+import { FUNCTIONS_REGION } from '@poluchka/domain';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import * as z from 'zod';
 import { defineCallable, requireUserId } from '../platform/callable';
+import { SCHEDULER_REGION, type Secrets } from '../platform/functionOptions';
 import { createCardSession } from './createCardSession';
 import type { PayoutContext } from './payoutContext';
 import { logPayoutEvent } from './payoutLog';
@@ -13,22 +13,30 @@ import { reconcileWithdrawals } from './reconcileWithdrawals';
 const WITHDRAWAL_PATH = 'withdrawals/{withdrawalId}';
 
 export interface WithdrawalFunctions {
-  createCardSession: CallableFunction<unknown, Promise<CallableResponses['createCardSession']>>;
+  createCardSession: ReturnType<typeof defineCallable<'createCardSession'>>;
   processWithdrawal: ReturnType<typeof onDocumentCreated<typeof WITHDRAWAL_PATH>>;
   reconcileWithdrawals: ScheduleFunction;
 }
 
 export function createWithdrawalFunctions(
   context: PayoutContext,
-  options: Pick<DocumentOptions, 'region' | 'secrets'>,
+  { payoutProcessor: secrets = [] }: Secrets = {},
 ): WithdrawalFunctions {
   return {
-    createCardSession: defineCallable('createCardSession', options, (_data, request) =>
-      createCardSession(context, requireUserId(request)),
+    createCardSession: defineCallable(
+      'createCardSession',
+      (_data, request) => createCardSession(context, requireUserId(request)),
+      secrets,
     ),
 
     processWithdrawal: onDocumentCreated<typeof WITHDRAWAL_PATH>(
-      { ...options, document: WITHDRAWAL_PATH, retry: true, timeoutSeconds: 60 },
+      {
+        region: FUNCTIONS_REGION,
+        secrets,
+        document: WITHDRAWAL_PATH,
+        retry: true,
+        timeoutSeconds: 60,
+      },
       async ({ params: { withdrawalId }, data: snapshot }) => {
         try {
           await processWithdrawal(context, withdrawalId, snapshot?.data());
@@ -42,7 +50,7 @@ export function createWithdrawalFunctions(
     ),
 
     reconcileWithdrawals: onSchedule(
-      { ...options, schedule: 'every 1 minutes', timeoutSeconds: 120 },
+      { region: SCHEDULER_REGION, secrets, schedule: 'every 1 minutes', timeoutSeconds: 120 },
       () => reconcileWithdrawals(context),
     ),
   };

@@ -17,9 +17,9 @@ import {
 const backend = setUpBackend();
 const smsGateway = createSmsGatewayMock();
 const callables = {
-  ...createAuthFunctions({ ...backend, smsGateway }, {}),
-  ...createEmploymentFunctions(backend, {}),
-  ...createAccountFunctions(backend, {}),
+  ...createAuthFunctions({ ...backend, smsGateway }),
+  ...createEmploymentFunctions(backend),
+  ...createAccountFunctions(backend),
 };
 
 function callFunction(

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { FUNCTIONS_REGION } from '@poluchka/domain';
 import express from 'express';
 import { expect, test as baseTest } from 'vitest';
 import { auditLedger } from '../../../functions/src/audit/auditLedger';
@@ -18,7 +17,7 @@ async function serveFeed(
   context: ServerContext,
   useUrl: (url: string) => Promise<void>,
 ): Promise<void> {
-  const { importPayroll } = createPayrollFunctions(context, { region: FUNCTIONS_REGION });
+  const { importPayroll } = createPayrollFunctions(context);
   const server = express()
     .use(express.raw({ type: () => true, limit: '32mb' }))
     .use((request, response) =>

@@ -51,7 +51,7 @@ export async function createPayoutScenario(behavior: FakeCardBehavior = 'succeed
   };
 
   function createFunctions(overrides: Partial<PayoutContext> = {}) {
-    return createWithdrawalFunctions({ ...context, ...overrides }, {});
+    return createWithdrawalFunctions({ ...context, ...overrides });
   }
 
   /** Stores a request without the security rules, so `changes` can be anything. */
