@@ -167,6 +167,20 @@ test('a reversal lowers the net and is not a worked day', async ({ backend, empl
   });
 });
 
+test('a negative tax raises the net above a positive gross only with net_rub', async ({
+  backend,
+  employee,
+  feed,
+}) => {
+  const { body } = await feed.postRows('accruals', [
+    createAccrualRow('2026-12-17', { tax_rub: -299 }),
+    createAccrualRow('2026-12-18', { tax_rub: -299, net_rub: 2598 }),
+  ]);
+
+  expect(listErrorCodes(body)).toEqual([[1, 'tax_rub', 'ambiguous_amount']]);
+  expect((await backend.getAccountSummary(employee)).balance.periodNetKopecks).toBe(2598_00);
+});
+
 test('imports years of one employee as history in several transactions', async ({
   backend,
   employee,

@@ -2,7 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { readSourceRows } from '../../../functions/src/payroll/files/readSourceRows';
 import { toRowProblem } from '../../../functions/src/payroll/rows/cellSchemas';
 import { ROW_SCHEMAS } from '../../../functions/src/payroll/rows/rowSchemas';
-import { createCsvFile, createJsonFile, createXlsxFile, type PayrollFile } from './payrollFiles';
+import {
+  createCsvFile,
+  createJsonFile,
+  createXlsxFile,
+  rewriteXlsxParts,
+  type PayrollFile,
+} from './payrollFiles';
 
 const HEADER = ['personnel_no', 'work_date', 'gross_rub', 'tax_rub', 'pension_rub'];
 const CSV_HEADER = HEADER.join(';');
@@ -43,6 +49,17 @@ describe('CSV', () => {
     }),
   )('reads a file with %s', async ([, text]) => {
     expect(await parseAccruals(createCsvFile(text))).toEqual([EXPECTED_ROW]);
+  });
+
+  test('reads units in headers and the currency formats of Excel', async () => {
+    const text = [
+      'Табельный номер;Дата;Начислено, руб.;НДФЛ (₽);Пенсионные взносы;К выплате, руб.',
+      '00ЗК-7;23.01.2026; 7 000,00 ₽ ; -   ₽ ;1 109,71р.;5 250,00 ₽',
+    ].join('\r\n');
+
+    expect(await parseAccruals(createCsvFile(text))).toEqual([
+      { ...EXPECTED_ROW, net_rub: 5250_00 },
+    ]);
   });
 
   test('numbers rows as a spreadsheet does', async () => {
@@ -121,6 +138,36 @@ describe('XLSX', () => {
       expect(await parseAccruals(await createXlsxFile(sheets, dateSystem))).toEqual([EXPECTED_ROW]);
     },
   );
+
+  test.for(['sharedStrings.xml', 'SharedStrings.xml'])(
+    'reads the part SharedStrings.xml of 1C when the workbook refers to it as %s',
+    async (reference) => {
+      const file = rewriteXlsxParts(await createXlsxFile([table]), (name, xml) => [
+        name.replace('sharedStrings', 'SharedStrings'),
+        xml.replace('sharedStrings.xml', reference),
+      ]);
+
+      expect(file.body.includes('xl/SharedStrings.xml')).toBe(true);
+      expect(await parseAccruals(file)).toEqual([EXPECTED_ROW]);
+    },
+  );
+
+  const formulaError = expect.stringContaining('4: tax_rub is a formula without a saved result');
+  test.for([
+    ['><f>C4*0.13</f><v>910</v>', { ...EXPECTED_ROW, tax_rub: 910_00 }],
+    [' t="str"><f>""</f><v></v>', EXPECTED_ROW],
+    ['><f>C4*0.13</f>', formulaError],
+    ['><f>C4*0.13</f><v></v>', formulaError],
+    ['><f>C4*0.13</f><v />', formulaError],
+  ])('reads a tax formula only by its saved result: <c%s</c>', async ([cellXml, expected]) => {
+    const rows = [['Отчёт'], [], HEADER, SHEET_ROW.with(3, 777), ['Итого', null, null, 777]];
+    const file = rewriteXlsxParts(await createXlsxFile([{ ...table, rows }]), (name, xml) => [
+      name,
+      xml.replaceAll('><v>777</v>', cellXml),
+    ]);
+
+    expect(await parseAccruals(file)).toEqual([expected]);
+  });
 
   test('rejects an error cell and an amount that Excel turned into a date', async () => {
     const rows = [

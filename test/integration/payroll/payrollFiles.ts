@@ -1,4 +1,5 @@
 import { stringify as stringifyCsv } from 'csv-stringify/sync';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { writeXlsx, type CellValue, type WriteSheet } from 'hucre/xlsx';
 import { MEDIA_TYPES, type FileFormat } from '../../../functions/src/payroll/files/fileFormats';
 
@@ -23,6 +24,17 @@ export async function createXlsxFile(
     body: Buffer.from(await writeXlsx({ sheets, dateSystem })),
     contentType: MEDIA_TYPES.xlsx,
   };
+}
+
+/** Changes the names and the XML of the parts of a workbook, to imitate another producer. */
+export function rewriteXlsxParts(
+  file: PayrollFile,
+  rewritePart: (name: string, xml: string) => [name: string, xml: string],
+): PayrollFile {
+  const parts = Object.entries(unzipSync(file.body))
+    .map(([name, bytes]) => rewritePart(name, strFromU8(bytes)))
+    .map(([name, xml]) => [name, strToU8(xml)]);
+  return { ...file, body: Buffer.from(zipSync(Object.fromEntries(parts))) };
 }
 
 /** Every row must have the keys of the first, in the same order. */

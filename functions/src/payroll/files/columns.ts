@@ -15,11 +15,13 @@ export function listColumns(kind: ImportKind): Column[] {
   }));
 }
 
+/** Drops a unit, as in `К выплате, руб.`: an optional column would otherwise be ignored as extra. */
 function normalizeHeader(header: string): string {
   return header
     .normalize('NFC')
     .toLowerCase()
-    .replace(/[\s_.-]/g, '');
+    .replace(/[\s_.,()-]/g, '')
+    .replace(/(руб|₽)$/, '');
 }
 
 /** Returns a function that maps a header or a JSON key to its column name, if it has one. */

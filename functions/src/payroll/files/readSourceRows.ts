@@ -23,7 +23,7 @@ function decodeText(body: Buffer, mediaType: MIMEType): string {
   } catch {
     throw new FeedError(
       'invalid_encoding',
-      `The body is not text in charset=${charset}. For a Windows ANSI file, send Content-Type: text/csv; charset=windows-1251`,
+      `The body is not text in charset=${charset}. Send a Windows ANSI file as Content-Type: text/csv; charset=windows-1251, Unicode text from Excel with charset=utf-16, and a workbook as ${MEDIA_TYPES.xlsx}`,
     );
   }
 }

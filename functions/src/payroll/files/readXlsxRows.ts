@@ -1,24 +1,10 @@
 import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
-import { fromBufferPromise as openZipBuffer } from 'yauzl';
 import { FeedError } from '../FeedError';
 import type { SourceRow } from '../importers/RowImporter';
-import { quoteValue } from '../rows/cellSchemas';
+import { quoteValue, UNCALCULATED_FORMULA } from '../rows/cellSchemas';
 import type { ImportKind } from '../rows/rowSchemas';
-import { assertWithinLimit } from './fileLimits';
+import { prepareWorkbook } from './prepareWorkbook';
 import { createMissingHeaderError, MAX_HEADER_ROW_NUMBER, TableReader } from './TableReader';
-
-/** Inflates the archive without keeping it, because the sizes in its headers can be false. */
-async function assertUnpackedSize(body: Buffer): Promise<void> {
-  const archive = await openZipBuffer(body, { validateEntrySizes: false });
-  let byteCount = 0;
-  for await (const entry of archive.eachEntry()) {
-    assertWithinLimit('unpackedBytes', byteCount + entry.uncompressedSize);
-    for await (const chunk of await archive.openReadStreamPromise(entry)) {
-      byteCount += (chunk as Buffer).length;
-      assertWithinLimit('unpackedBytes', byteCount);
-    }
-  }
-}
 
 async function listVisibleSheetNames(body: Buffer): Promise<string[]> {
   const names: string[] = [];
@@ -41,26 +27,32 @@ async function readSheet(kind: ImportKind, body: Buffer, sheet: string): Promise
   return reader;
 }
 
-async function readSheets(kind: ImportKind, body: Buffer): Promise<Map<string, TableReader>> {
-  try {
-    await assertUnpackedSize(body);
-    const readersBySheet = new Map<string, TableReader>();
-    for (const name of await listVisibleSheetNames(body)) {
-      readersBySheet.set(name, await readSheet(kind, body, name));
-    }
-    return readersBySheet;
-  } catch (error) {
-    if (error instanceof FeedError) throw error;
-    throw new FeedError(
-      'invalid_file',
-      `The body is not a readable workbook; save it as .xlsx without a password. ${String(error)}`,
+/** The row stream reports a formula without a result as an empty cell, which would mean zero tax. */
+async function readRowsWithFormulas(
+  kind: ImportKind,
+  body: Buffer,
+  sheetName: string,
+  maxRows: number | undefined,
+): Promise<SourceRow[]> {
+  const reader = new TableReader(kind, null);
+  const [sheet] = (await readXlsx(body, { sheets: [sheetName], maxRows })).sheets;
+  sheet?.rows.forEach((values, rowIndex) => {
+    const cells = values.map((value, columnIndex) =>
+      value === null && sheet.cells?.get(`${rowIndex},${columnIndex}`)?.formula !== undefined
+        ? UNCALCULATED_FORMULA
+        : value,
     );
-  }
+    reader.addRow(rowIndex + 1, cells);
+  });
+  return reader.rows;
 }
 
-/** Reads the only visible sheet that has the required columns. */
-export async function readXlsxRows(kind: ImportKind, body: Buffer): Promise<SourceRow[]> {
-  const readersBySheet = await readSheets(kind, body);
+async function readWorkbook(kind: ImportKind, body: Buffer): Promise<SourceRow[]> {
+  const { bytes, hasEmptyFormulaResult } = await prepareWorkbook(body);
+  const readersBySheet = new Map<string, TableReader>();
+  for (const name of await listVisibleSheetNames(bytes)) {
+    readersBySheet.set(name, await readSheet(kind, bytes, name));
+  }
   const readers = [...readersBySheet.values()];
   if (!readers.some(({ hasHeader }) => hasHeader)) throw createMissingHeaderError(readers);
 
@@ -72,5 +64,22 @@ export async function readXlsxRows(kind: ImportKind, body: Buffer): Promise<Sour
       `Sheets ${names} each have rows; send one sheet per request`,
     );
   }
-  return readers.flatMap(({ rows }) => rows);
+  if (!tables[0]) return [];
+  const [sheetName, { rows }] = tables[0];
+  return hasEmptyFormulaResult
+    ? readRowsWithFormulas(kind, bytes, sheetName, rows.at(-1)?.rowNumber)
+    : rows;
+}
+
+/** Reads the only visible sheet that has the required columns. */
+export async function readXlsxRows(kind: ImportKind, body: Buffer): Promise<SourceRow[]> {
+  try {
+    return await readWorkbook(kind, body);
+  } catch (error) {
+    if (error instanceof FeedError) throw error;
+    throw new FeedError(
+      'invalid_file',
+      `The body is not a readable workbook; save it as .xlsx without a password. ${String(error)}`,
+    );
+  }
 }

@@ -52,6 +52,14 @@ export const accrualImporter: RowImporter<AccrualRow, AccrualValues> = {
         message: `work_date=${row.work_date} is after today, ${today} in ${employer.time_zone}`,
       };
     }
+    // A report that prints deductions with a minus sign would raise the net above the gross.
+    if (row.gross_rub > 0 && row.tax_rub < 0 && row.net_rub === undefined) {
+      return {
+        column: 'tax_rub',
+        code: 'ambiguous_amount',
+        message: `tax_rub=${formatDecimalRubles(row.tax_rub)} is negative and gross_rub is positive; remove the minus sign, or confirm a tax refund with net_rub`,
+      };
+    }
     const maximumNet = subtractKopecks(row.gross_rub, row.tax_rub);
     const net = row.net_rub ?? maximumNet;
     if (net > maximumNet) {

@@ -38,6 +38,13 @@ test.for([
   [-0.01, 'amount_out_of_range'],
   [1e21, 'invalid_amount'],
   ['7E+03', 'invalid_amount'],
+  ['2\u00A0300,50 ₽', 2300_50],
+  ['299р.', 299_00],
+  ['13 руб.', 13_00],
+  ['-   ₽', 0],
+  ['₽', 'invalid_amount'],
+  ['1,234 ₽', 'ambiguous_amount'],
+  ['2 тыс. руб.', 'invalid_amount'],
 ] as const)('the amount %j gives %s', ([cell, expected]) => {
   expect(getValueOrCode(createAmountParser(0, 10_000_00)(cell))).toBe(expected);
 });

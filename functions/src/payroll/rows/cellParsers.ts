@@ -40,11 +40,17 @@ const REASON_BY_AMOUNT_ERROR: Record<AmountErrorCode, string> = {
 // Removes the binary rounding error of a formula, as in 0.30000000000000004, and keeps 0.305.
 const NUMBER_CELL_DECIMALS = 6;
 
+/** Excel saves a cell to CSV as it is displayed: with its currency, and a dash for zero. */
+function removeCurrencyFormat(text: string): string {
+  const amount = text.replace(/(₽|р\.|руб\.?)$/i, '').trimEnd();
+  return amount === '-' ? '0' : amount;
+}
+
 export function createAmountParser(minimum: number, maximum: number): CellParser<Kopecks> {
   const range = [minimum, maximum].map(toKopecks).map(formatDecimalRubles).join(' to ');
   return (cell) => {
     const result = parseRubles(
-      typeof cell === 'number' ? cell.toFixed(NUMBER_CELL_DECIMALS) : cell,
+      typeof cell === 'number' ? cell.toFixed(NUMBER_CELL_DECIMALS) : removeCurrencyFormat(cell),
     );
     if (!result.isValid) return { code: result.code, reason: REASON_BY_AMOUNT_ERROR[result.code] };
     return minimum <= result.kopecks && result.kopecks <= maximum

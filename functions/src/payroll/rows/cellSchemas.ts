@@ -6,6 +6,9 @@ const MAX_QUOTED_LENGTH = 60;
 // An empty string, or the empty date of 1C in its JSON, text and report forms.
 const EMPTY_PATTERN = /^(|0001-01-01([T ]00:00:00Z?)?|01\.01\.0001( 0?0:00:00)?|\.\s+\.)$/;
 
+/** The value of a workbook cell whose formula has no saved result. */
+export const UNCALCULATED_FORMULA = Symbol('uncalculated formula');
+
 export function isEmptyCell(cell: unknown): boolean {
   return cell === null || (typeof cell === 'string' && EMPTY_PATTERN.test(cell.trim()));
 }
@@ -21,6 +24,12 @@ export function quoteValue(value: string | number): string {
 function parseCell<Value>(cell: unknown, parseValue: CellParser<Value>): CellResult<Value> {
   if (cell === undefined || isEmptyCell(cell))
     return { code: 'missing_value', reason: ' is required' };
+  if (cell === UNCALCULATED_FORMULA) {
+    return {
+      code: 'missing_value',
+      reason: ' is a formula without a saved result; open the workbook in Excel and save it',
+    };
+  }
   const scalar = cell instanceof Date ? cell.toJSON()?.replace(/T.*/, '') : cell;
   if (typeof scalar !== 'string' && typeof scalar !== 'number') {
     return { code: 'invalid_row', reason: ' must be a string or a number' };
