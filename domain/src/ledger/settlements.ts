@@ -1,4 +1,4 @@
-import { getPayPeriod } from '../calendar/payCalendar';
+import { getPayPeriod, type PayPeriod } from '../calendar/payCalendar';
 import type { Employment } from '../documents/employment';
 import type { Settlement } from '../documents/payrollRecords';
 import {
@@ -63,8 +63,9 @@ function hasSameAmounts(row: SettlementRow, previous: SettlementRow): boolean {
 }
 
 /** A salary paid before enrolment cannot have withheld an advance of this service. */
-function isBeforeEnrolment(row: SettlementRow, employment: Employment): boolean {
-  return row.period_end < employment.initial_period_start && row.pay_date < employment.enrolled_on;
+function isBeforeEnrolment(row: SettlementRow, period: PayPeriod, employment: Employment): boolean {
+  const paidOn = row.pay_date === period.nominalPayDate ? period.payDate : row.pay_date;
+  return row.period_end < employment.initial_period_start && paidOn < employment.enrolled_on;
 }
 
 /** Imports a settlement, or corrects `previous`, the stored settlement with the same key. */
@@ -86,7 +87,10 @@ export function applySettlement(
     previous?.credited_kopecks ?? ZERO_KOPECKS,
   );
   const creditLimit = previous?.credit_limit_kopecks ?? debtBeforeCredit;
-  const withheld = isBeforeEnrolment(row, closed) ? ZERO_KOPECKS : row.withheld_advances_kopecks;
+  const period = getPayPeriod(row.period_end, terms.pay_days);
+  const withheld = isBeforeEnrolment(row, period, closed)
+    ? ZERO_KOPECKS
+    : row.withheld_advances_kopecks;
   const credited = clampKopecks(withheld, clampKopecks(creditLimit, debtBeforeCredit));
   const debt = subtractKopecks(debtBeforeCredit, credited);
   const pendingSettlements = capAssignedDebts(
@@ -99,7 +103,7 @@ export function applySettlement(
   const settlement: SettlementValues = {
     // A correction can name the same pay date in its nominal or its moved form.
     pay_date: previous?.pay_date ?? row.pay_date,
-    period_start: settledPeriod?.period_start ?? getPayPeriod(row.period_end, terms.pay_days).start,
+    period_start: settledPeriod?.period_start ?? period.start,
     period_end: row.period_end,
     gross_kopecks: row.gross_kopecks,
     withheld_advances_kopecks: row.withheld_advances_kopecks,

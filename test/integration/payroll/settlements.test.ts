@@ -115,6 +115,18 @@ test('a salary paid before enrolment is history and repays nothing', async ({
   });
 });
 
+test.for(['2026-12-30', '2027-01-10'])(
+  'a pay date that moved to before enrolment is history when sent as %s',
+  async (payDate, { backend, employer }) => {
+    backend.clock.set(new Date('2027-01-05T12:00:00+03:00'));
+    const employee = await backend.enrollEmployee(employer, { personnelNo: '0042' });
+
+    await backend.importSettlements(employee, [createSettlementRow(payDate, 2000)]);
+
+    expect((await backend.getAccountSummary(employee)).balance.refundDueKopecks).toBe(0);
+  },
+);
+
 test('a settlement that is 15 days late blocks withdrawals until it arrives', async ({
   backend,
   employer,
