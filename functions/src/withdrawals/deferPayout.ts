@@ -5,6 +5,7 @@ import { readSnapshots } from '../platform/readSnapshots';
 import type { PayoutContext } from './payoutContext';
 import { createBackoff, getPayoutJobs, type PayoutAttempt } from './payoutJobs';
 import { logPayoutEvent } from './payoutLog';
+import { writeConflictEvent } from './writeConflictEvent';
 
 type UnresolvedOutcome = Exclude<PayoutLookup, { status: 'succeeded' | 'declined' }>;
 
@@ -28,27 +29,31 @@ export async function deferPayout(
   const withdrawalReference = getWithdrawals(firestore).doc(withdrawalId);
   const jobReference = getPayoutJobs(firestore).doc(withdrawalId);
 
-  const displayStatus = await firestore.runTransaction(async (transaction) => {
+  const event = await firestore.runTransaction(async (transaction) => {
     const [withdrawalSnapshot, jobSnapshot] = await readSnapshots(transaction, [
       withdrawalReference,
       jobReference,
     ]);
     if (jobSnapshot.data()?.attempt_count !== job.attempt_count) return null;
-    const withdrawal = getRequiredData(withdrawalSnapshot);
+    const withdrawal = { ...getRequiredData(withdrawalSnapshot), id: withdrawalId };
     const now = clock();
     if (outcome.status === 'not_found' && isVerificationOver(withdrawal, now)) {
       transaction.delete(jobReference);
-    } else {
-      transaction.update(jobReference, createBackoff(job.attempt_count, now));
+      if (withdrawal.status !== 'paid') return null;
+      writeConflictEvent(context, transaction, withdrawal, outcome);
+      return 'payout_conflict';
     }
+    transaction.update(jobReference, createBackoff(job.attempt_count, now));
     if (outcome.status === 'pending' && outcome.reference && !withdrawal.processor_reference) {
       transaction.update(withdrawalReference, { processor_reference: outcome.reference });
     }
-    return getWithdrawalDisplayStatus(withdrawal, now);
+    if (withdrawal.status !== 'processing') return null;
+    const isDelayed = getWithdrawalDisplayStatus(withdrawal, now) === 'delayed';
+    return isDelayed ? 'payout_overdue' : 'payout_unresolved';
   });
 
-  if (displayStatus !== 'processing' && displayStatus !== 'delayed') return;
-  logPayoutEvent(context, displayStatus === 'delayed' ? 'payout_overdue' : 'payout_unresolved', {
+  if (!event) return;
+  logPayoutEvent(context, event, {
     withdrawal_id: withdrawalId,
     attempt_count: job.attempt_count,
     processor_status: outcome.status,

@@ -1,10 +1,10 @@
-import { writeAuditEvent } from '../employers/writeAuditEvent';
 import type { PayoutOutcome } from '../gateways/PayoutProcessor';
 import { getEmployments, getRequiredData, getWithdrawals } from '../platform/collections';
 import { readSnapshots } from '../platform/readSnapshots';
 import type { PayoutContext } from './payoutContext';
 import { getPayoutJobs, type PayoutAttempt } from './payoutJobs';
 import { logPayoutEvent } from './payoutLog';
+import { writeConflictEvent } from './writeConflictEvent';
 import { endReservation, writeFinalStatus, type FinalStatus } from './writeFinalStatus';
 
 type FinalOutcome = Extract<PayoutOutcome, { status: 'succeeded' | 'declined' }>;
@@ -33,12 +33,7 @@ export async function finishPayout(
     transaction.delete(getPayoutJobs(firestore).doc(withdrawalId));
     if (withdrawal.status === finalStatus.status) return 'duplicate';
     if (withdrawal.status !== 'processing') {
-      writeAuditEvent(context, transaction, {
-        action: 'payout_conflict',
-        actor: 'payout_processor',
-        subject_id: withdrawalId,
-        details: { status: withdrawal.status, processor_outcome: outcome },
-      });
+      writeConflictEvent(context, transaction, withdrawal, outcome);
       return 'conflict';
     }
     const employment = endReservation(

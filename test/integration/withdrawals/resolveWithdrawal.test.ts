@@ -62,6 +62,26 @@ it('adds the debt once when the processor later confirms a payout marked as paid
   expect(scenario.listErrorEvents()).toEqual([]);
 });
 
+it('reports a withdrawal marked as paid whose payout does not exist a day later', async () => {
+  const scenario = await createPayoutScenario();
+  scenario.processor.createPayout.mockResolvedValueOnce(TIMEOUT);
+  const withdrawalId = await scenario.submitWithdrawal();
+  await applyDecision(scenario, withdrawalId, 'paid');
+
+  await scenario.runReconciler();
+  expect(scenario.listErrorEvents()).toEqual([]);
+  await scenario.runReconciler(DAY_MS);
+  await scenario.runReconciler();
+
+  expect(scenario.listErrorEvents()).toEqual(['payout_conflict']);
+  expect(await listAuditEvents(scenario, withdrawalId)).toContainEqual(
+    expect.objectContaining({
+      details: { status: 'paid', processor_outcome: { status: 'not_found' } },
+    }),
+  );
+  expect(await scenario.readOutcome(withdrawalId)).toMatchObject({ ...PAID, payoutCount: 0 });
+});
+
 it('changes nothing while a send is in progress', async () => {
   const scenario = await createPayoutScenario();
   let outcome;
