@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../app/metro.config');
 
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 config.resolver.assetExts.push('wasm');
 // An export inlines these variables, and the transform cache does not track them.
 config.cacheVersion = [

@@ -49,7 +49,7 @@ runScript(async () => {
   const expo = startExpo(
     'dev',
     ['start', `--port=${appPort}`, lanAddress ? '--lan' : '--localhost'],
-    { ...getAppEnvironment(host, portOffset), REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    { env: { ...getAppEnvironment(host, portOffset), REACT_NATIVE_PACKAGER_HOSTNAME: host } },
   );
   void waitUntilServing(`http://${LOOPBACK_HOST}:${appPort}/status`).then(() => {
     console.log(`\nApp ready: http://${host}:${appPort}`);

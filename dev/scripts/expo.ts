@@ -4,6 +4,11 @@ import { ROOT_DIRECTORY, startProcess, type ManagedProcess } from './processes';
 
 type ExpoWorkspace = 'app' | 'dev';
 
+export interface ExpoOptions extends Pick<SpawnOptions, 'stdio'> {
+  /** Added to the environment of this process. */
+  env?: Record<string, string>;
+}
+
 const APP_BASE_PORT = 8081;
 
 export function getAppPort(portOffset: number): number {
@@ -19,9 +24,10 @@ export function getAppEnvironment(host: string, portOffset: number): Record<stri
 export function startExpo(
   workspace: ExpoWorkspace,
   commandArguments: string[],
-  environment: Record<string, string> = {},
+  { env: environment, ...spawnOptions }: ExpoOptions,
 ): ManagedProcess {
   const options: SpawnOptions = {
+    ...spawnOptions,
     cwd: path.join(ROOT_DIRECTORY, workspace),
     env: {
       ...process.env,
@@ -43,13 +49,15 @@ export async function exportApp(
   workspace: ExpoWorkspace,
   platform: 'android' | 'ios' | 'web',
   outputPath: string,
-  environment?: Record<string, string>,
+  options: ExpoOptions = {},
 ): Promise<string> {
   const commandArguments = ['export', `--platform=${platform}`, `--output-dir=${outputPath}`];
+  // As in a release build, Hermes then writes its debug information to the map, not to the bundle.
+  if (platform !== 'web') commandArguments.push('--source-maps');
   const exitCode = await startExpo(workspace, commandArguments, {
+    ...options,
     // A test runner sets NODE_ENV=test, which changes what Babel emits.
-    NODE_ENV: 'production',
-    ...environment,
+    env: { NODE_ENV: 'production', ...options.env },
   }).exitCode;
   if (exitCode !== 0)
     throw new Error(`expo export for platform=${platform} exited with code ${exitCode}`);

@@ -1,21 +1,14 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { exportApp } from '../../dev/scripts/expo';
 import { containsText, listDevMarkers } from './devMarkers';
+import { exportHermesBundle, MAX_BUNDLE_BYTES, PHONE_PLATFORMS } from './exportHermesBundle';
 
-const MAX_BUNDLE_BYTES = 8_000_000;
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 
-describe.each(['android', 'ios'] as const)('the %s release bundle', (platform) => {
+describe.each(PHONE_PLATFORMS)('the %s release bundle', (platform) => {
   let bundle: Buffer;
 
   beforeAll(async () => {
-    const outputDirectory = await exportApp('app', platform, `dist/${platform}`);
-    const metadata = JSON.parse(
-      await readFile(path.join(outputDirectory, 'metadata.json'), 'utf8'),
-    );
-    bundle = await readFile(path.join(outputDirectory, metadata.fileMetadata[platform].bundle));
+    bundle = await exportHermesBundle(platform);
   });
 
   it('is Hermes bytecode with the code and the texts of the app', () => {

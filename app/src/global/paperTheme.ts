@@ -1,6 +1,7 @@
 import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors, radii } from './theme';
 
+// Paper's Babel plugin has no mapping for the name `MD3LightTheme`, which imports every component.
 export const paperTheme: MD3Theme = {
   ...DefaultTheme,
   roundness: radii.control,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { personnelNumberSchema } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { BirthDateField } from '../../components/BirthDateField/BirthDateField';
 import { Button } from '../../components/Button/Button';
 import { EmployerCard } from '../../components/EmployerCard/EmployerCard';
 import { ErrorNotice } from '../../components/ErrorNotice/ErrorNotice';
+import { createFormResolver } from '../../components/FormField/createFormResolver';
 import { FormField } from '../../components/FormField/FormField';
 import { OfflineNotice } from '../../components/OfflineNotice/OfflineNotice';
 import { Screen } from '../../components/Screen/Screen';
@@ -29,7 +29,7 @@ export function EmployeeMatchScreen({ route }: ScreenProps<'EmployeeMatch'>): Re
   const { haptics } = useAppDependencies();
   const match = useCallable('matchEmployment');
   const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(matchFormSchema),
+    resolver: createFormResolver(matchFormSchema),
     defaultValues: { personnelNo: '', birthDate: '' },
   });
   // After a match, the screen stays mounted until the user document changes the routes.

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { birthDateTextSchema } from '../../components/BirthDateField/birthDateTe
 import { BirthDateField } from '../../components/BirthDateField/BirthDateField';
 import { Button } from '../../components/Button/Button';
 import { ErrorNotice } from '../../components/ErrorNotice/ErrorNotice';
+import { createFormResolver } from '../../components/FormField/createFormResolver';
 import { StepCard } from './StepCard';
 import type { SignInFlow } from './useSignInFlow';
 
@@ -15,7 +15,7 @@ const birthDateFormSchema = z.object({ birthDate: birthDateTextSchema });
 export function BirthDateStep({ flow }: { flow: SignInFlow }): ReactElement {
   const { t } = useTranslation(['onboarding', 'errors']);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(birthDateFormSchema),
+    resolver: createFormResolver(birthDateFormSchema),
     defaultValues: { birthDate: '' },
   });
   const submitForm = handleSubmit(({ birthDate }) => flow.submitBirthDate(birthDate));

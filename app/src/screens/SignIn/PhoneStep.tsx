@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { callableRequestSchemas, formatPhone } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Button } from '../../components/Button/Button';
 import { ErrorNotice } from '../../components/ErrorNotice/ErrorNotice';
+import { createFormResolver } from '../../components/FormField/createFormResolver';
 import { FormField } from '../../components/FormField/FormField';
 import { applyPhoneMask } from './applyPhoneMask';
 import { ConsentField } from './ConsentField';
@@ -19,7 +19,7 @@ const phoneFormSchema = callableRequestSchemas.requestCode.extend({
 export function PhoneStep({ flow }: { flow: SignInFlow }): ReactElement {
   const { t } = useTranslation(['onboarding', 'errors']);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(phoneFormSchema),
+    resolver: createFormResolver(phoneFormSchema),
     // `flow.phone` is set only by an earlier submission of this form, which required the consent.
     defaultValues: { phone: formatPhone(flow.phone), hasConsent: flow.phone !== '' },
   });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   countDaysBetween,
   createStatementFormSchema,
@@ -15,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { applyDateMask } from '../../components/FormField/applyDateMask';
+import { createFormResolver } from '../../components/FormField/createFormResolver';
 import { FormField } from '../../components/FormField/FormField';
 import { Grid } from '../../components/Grid/Grid';
 import { Notice } from '../../components/Notice/Notice';
@@ -48,7 +48,7 @@ export function StatementForm({ account }: { account: Account }): ReactElement {
 
   const schema = createStatementFormSchema(today);
   const { control, formState, handleSubmit, setValue, trigger } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: formatRange(getPresetRange('last_3_months', today)),
   });
   const range = schema.safeParse(useWatch({ control })).data;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   createAmountInputSchema,
   formatAmountInput,
@@ -9,6 +8,7 @@ import {
 } from '@poluchka/domain';
 import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
+import { createFormResolver } from '../../components/FormField/createFormResolver';
 import { useFormatters } from '../../global/i18n/useFormatters';
 import type { Account } from '../../services/account/useAccount';
 
@@ -38,7 +38,7 @@ export function useAmountForm(account: Account): AmountForm {
   const { language } = useFormatters();
   const { initialKopecks } = getAmountOptions(account);
   return useForm({
-    resolver: zodResolver(z.object({ amount: createAmountInputSchema(account) })),
+    resolver: createFormResolver(z.object({ amount: createAmountInputSchema(account) })),
     defaultValues: {
       amount: initialKopecks === null ? '' : formatAmountInput(initialKopecks, language),
     },
