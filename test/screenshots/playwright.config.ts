@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import testConfig from '../../playwright.config';
-import { ROOT_DIRECTORY } from '../scripts/processes';
+import { ROOT_DIRECTORY } from '../../dev/scripts/processes';
 
 export default defineConfig({
   ...testConfig,

@@ -3,10 +3,10 @@ import path from 'node:path';
 import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { messagesByNamespace as messages } from '../../app/src/global/i18n/messagesByNamespace';
-import { expect, test } from '../../test/e2e/support/fixtures';
-import { openFromMenu } from '../../test/e2e/support/navigation';
-import { ROOT_DIRECTORY } from '../scripts/processes';
-import { seedBackend } from '../seed/seedBackend';
+import { expect, test } from '../e2e/support/fixtures';
+import { openFromMenu } from '../e2e/support/navigation';
+import { ROOT_DIRECTORY } from '../../dev/scripts/processes';
+import { seedBackend } from '../../dev/seed/seedBackend';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'docs/screenshots');
 
