@@ -169,6 +169,18 @@ describe('XLSX', () => {
     expect(await parseAccruals(file)).toEqual([expected]);
   });
 
+  test('reads a long sheet with empty formula results and a cell in the last column', async () => {
+    const rows = [HEADER, ...Array(5000).fill(SHEET_ROW.with(3, 777))];
+    const file = rewriteXlsxParts(await createXlsxFile([{ ...table, rows }]), (name, xml) => [
+      name,
+      xml
+        .replaceAll('><v>777</v>', ' t="str"><f>""</f><v></v>')
+        .replace('</row>', '<c r="XFD1"/></row>'),
+    ]);
+
+    expect(await parseAccruals(file)).toEqual(Array(5000).fill(EXPECTED_ROW));
+  });
+
   test('rejects an error cell and an amount that Excel turned into a date', async () => {
     const rows = [
       [],

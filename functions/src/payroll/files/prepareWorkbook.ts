@@ -1,14 +1,15 @@
 import { fromBufferPromise as openZipBuffer } from 'yauzl';
 import { assertWithinLimit } from './fileLimits';
 
-/** Exceeds the length of any text that is searched for. */
-const CHUNK_OVERLAP_LENGTH = 100;
-const EMPTY_FORMULA_RESULT_PATTERN = /<\/(\w+:)?f>\s*(<\/|<(\w+:)?v\s*(\/>|><\/))/;
+/** A chunk repeats the text after the last complete cell, so that a match can span two chunks. */
+const MAX_OVERLAP_LENGTH = 2000;
+// The end of a formula with an absent or empty value. With `t="str"`, the empty string is its result.
+const UNCALCULATED_FORMULA_PATTERN =
+  /<\/(\w+:)?f>\s*(<\/|<(\w+:)?v\s*(\/>|><\/))(?<!t="str"[^>]*><f[^>]*>[^<]*<\/f><v(\/>|><\/))/;
 
 interface PreparedWorkbook {
   bytes: Buffer;
-  /** Some formula has no saved result, or an empty one. */
-  hasEmptyFormulaResult: boolean;
+  hasUncalculatedFormula: boolean;
 }
 
 /** Inflates the archive without keeping it, and counts the bytes, since its headers can be false. */
@@ -22,7 +23,8 @@ async function* readArchiveChunks(body: Buffer): AsyncGenerator<[fileName: strin
     for await (const chunk of chunks) {
       byteCount += chunk.length;
       assertWithinLimit('unpackedBytes', byteCount);
-      text = text.slice(-CHUNK_OVERLAP_LENGTH) + chunk.toString('latin1');
+      const overlapStart = Math.max(0, text.length - MAX_OVERLAP_LENGTH, text.lastIndexOf('</c>'));
+      text = text.slice(overlapStart) + chunk.toString('latin1');
       yield [entry.fileName, text];
     }
   }
@@ -40,13 +42,13 @@ function renameSharedStrings(body: Buffer): Buffer {
 /** Refuses an archive that unpacks past the limit, and returns the bytes to parse. */
 export async function prepareWorkbook(body: Buffer): Promise<PreparedWorkbook> {
   let hasCapitalizedReference = false;
-  let hasEmptyFormulaResult = false;
+  let hasUncalculatedFormula = false;
   for await (const [fileName, text] of readArchiveChunks(body)) {
     hasCapitalizedReference ||= fileName.endsWith('.rels') && text.includes('SharedStrings.xml');
-    hasEmptyFormulaResult ||= EMPTY_FORMULA_RESULT_PATTERN.test(text);
+    hasUncalculatedFormula ||= UNCALCULATED_FORMULA_PATTERN.test(text);
   }
   return {
     bytes: hasCapitalizedReference ? body : renameSharedStrings(body),
-    hasEmptyFormulaResult,
+    hasUncalculatedFormula,
   };
 }

@@ -48,7 +48,7 @@ async function readRowsWithFormulas(
 }
 
 async function readWorkbook(kind: ImportKind, body: Buffer): Promise<SourceRow[]> {
-  const { bytes, hasEmptyFormulaResult } = await prepareWorkbook(body);
+  const { bytes, hasUncalculatedFormula } = await prepareWorkbook(body);
   const readersBySheet = new Map<string, TableReader>();
   for (const name of await listVisibleSheetNames(bytes)) {
     readersBySheet.set(name, await readSheet(kind, bytes, name));
@@ -66,7 +66,7 @@ async function readWorkbook(kind: ImportKind, body: Buffer): Promise<SourceRow[]
   }
   if (!tables[0]) return [];
   const [sheetName, { rows }] = tables[0];
-  return hasEmptyFormulaResult
+  return hasUncalculatedFormula
     ? readRowsWithFormulas(kind, bytes, sheetName, rows.at(-1)?.rowNumber)
     : rows;
 }
