@@ -12,7 +12,7 @@ export const RESEND_INTERVAL_SECONDS = 60;
 /** Version of the personal data consent text on the sign-in screen. */
 export const CONSENT_VERSION = '1';
 
-export const loginCodeSchema = z.string().length(LOGIN_CODE_LENGTH).regex(/^\d+$/);
+const loginCodeSchema = z.string().length(LOGIN_CODE_LENGTH).regex(/^\d+$/);
 
 export const callableRequestSchemas = {
   requestCode: z.object({ phone: phoneSchema }),

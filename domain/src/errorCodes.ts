@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** Reasons for which the ledger refuses a withdrawal, in the order of validation. */
-export const WITHDRAWAL_REFUSALS = [
+const WITHDRAWAL_REFUSALS = [
   'employment_inactive',
   'payouts_paused',
   'settlement_overdue',

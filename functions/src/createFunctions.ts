@@ -20,7 +20,7 @@ export interface FunctionsDependencies {
 
 export type FunctionsContext = ServerContext & FunctionsDependencies & { auth: Auth };
 
-export type CloudFunctions = ReturnType<typeof createAuthFunctions> &
+type CloudFunctions = ReturnType<typeof createAuthFunctions> &
   ReturnType<typeof createEmploymentFunctions> &
   ReturnType<typeof createAccountFunctions> &
   ReturnType<typeof createWithdrawalFunctions> &

@@ -3,7 +3,7 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'nod
 import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method?: string;
   url?: string;
   headers: IncomingHttpHeaders;
@@ -12,7 +12,7 @@ export interface RecordedRequest {
 
 export type Responder = (response: ServerResponse) => void;
 
-export interface LoopbackServer {
+interface LoopbackServer {
   baseUrl: string;
   requests: RecordedRequest[];
   close(): Promise<void>;

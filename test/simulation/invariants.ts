@@ -108,7 +108,7 @@ function checkPayouts({ after: { withdrawals, payouts } }: Transition) {
   }
 }
 
-export class InvariantViolation extends Error {
+class InvariantViolation extends Error {
   override readonly name = 'InvariantViolation';
 }
 

@@ -53,7 +53,7 @@ export interface SystemState extends LedgerRecords {
 }
 
 /** One linked employee of one employer, under test. */
-export interface LedgerSystem {
+interface LedgerSystem {
   executeOperation(operation: Operation): Promise<void>;
   readState(): Promise<SystemState>;
   close(): Promise<void>;

@@ -24,7 +24,7 @@ function countOutcomes({ withdrawals, closures, settlements }: SystemState, even
     refundCount: settlements.filter((settlement) => settlement.refund_due_kopecks).length,
   };
 }
-export type SimulationCounts = ReturnType<typeof countOutcomes>;
+type SimulationCounts = ReturnType<typeof countOutcomes>;
 
 async function runScenario(createSystem: SystemFactory, { terms, startTime, steps }: Scenario) {
   const clock = createTestClock(startTime);

@@ -11,7 +11,7 @@ import type { TestEmployee } from './payrollBuilders';
 import { createRandomClientAddress } from './randomData';
 import type { TestContext } from './testContext';
 
-export interface TestSession {
+interface TestSession {
   userId: string;
   /** A custom token for `signInWithCustomToken`. */
   token: string;

@@ -18,7 +18,7 @@ type BoundBuilders = { [Name in keyof typeof builders]: WithoutContext<(typeof b
 /** A context for any handler, with builders that create data through the real handlers. */
 export type TestBackend = TestContext & BoundBuilders;
 
-export interface TestBackendOptions {
+interface TestBackendOptions {
   /**
    * Defaults to a new project, in which no trigger fires. `close` then also checks that
    * firestore.indexes.json covers each query that the project received.

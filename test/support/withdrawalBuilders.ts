@@ -17,7 +17,7 @@ import {
 } from './payrollBuilders';
 import type { TestContext } from './testContext';
 
-export interface CardOptions {
+interface CardOptions {
   behavior?: FakeCardBehavior;
   last4?: string;
   isDefault?: boolean;

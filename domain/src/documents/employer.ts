@@ -32,4 +32,3 @@ export type EmployerSettings = z.infer<typeof employerSettingsSchema>;
 
 /** `employerApiKeys/{SHA-256 of the key}` */
 export const employerApiKeySchema = z.object({ employer_id: idSchema, created_at: instantSchema });
-export type EmployerApiKey = z.infer<typeof employerApiKeySchema>;

@@ -6,7 +6,7 @@ import { monthlyTotalsSchema } from '../ledger/monthlyTotals';
 import { kopecksSchema } from '../money/kopecks';
 import { idSchema, instantSchema } from './fields';
 
-export const rosterStatusSchema = z.enum(['active', 'suspended', 'ended']);
+const rosterStatusSchema = z.enum(['active', 'suspended', 'ended']);
 export type RosterStatus = z.infer<typeof rosterStatusSchema>;
 
 /** `rosterEntries/{employment_id}`: the data that a match is checked against. */

@@ -34,7 +34,6 @@ export const interestRequestSchema = z.object({
   employer_inn: z.string(),
   created_at: instantSchema,
 });
-export type InterestRequest = z.infer<typeof interestRequestSchema>;
 
 export function getInterestRequestId(userId: string, inn: string): string {
   return `${userId}_${inn}`;

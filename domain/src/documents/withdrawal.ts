@@ -37,7 +37,7 @@ export function isWithdrawalInFlight({ status }: Pick<Withdrawal, 'status'>): bo
   return status === 'requested' || status === 'processing';
 }
 
-export const WITHDRAWAL_DELAY_THRESHOLD_MS = 15 * MINUTE_MS;
+const WITHDRAWAL_DELAY_THRESHOLD_MS = 15 * MINUTE_MS;
 
 export type WithdrawalDisplayStatus = WithdrawalStatus | 'delayed';
 

@@ -25,7 +25,7 @@ export interface PayDateForecast {
   payoutKopecks: Kopecks;
 }
 
-export interface Forecast {
+interface Forecast {
   /** Oldest first. */
   payDates: PayDateForecast[];
   /** Debt that the days reported so far do not repay. */

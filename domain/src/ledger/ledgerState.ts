@@ -25,7 +25,7 @@ export type Reservation = z.infer<typeof reservationSchema>;
 
 /** The assigned debt of each pending settlement, by `period_end`. */
 export const assignedDebtsSchema = z.record(calendarDateSchema, kopecksSchema);
-export type AssignedDebts = z.infer<typeof assignedDebtsSchema>;
+type AssignedDebts = z.infer<typeof assignedDebtsSchema>;
 
 /** The ledger fields of an employment. */
 export const ledgerStateSchema = z.object({

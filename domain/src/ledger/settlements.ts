@@ -19,7 +19,7 @@ export type SettlementRow = Pick<
   'pay_date' | 'period_end' | 'gross_kopecks' | 'withheld_advances_kopecks' | 'paid_kopecks'
 >;
 
-export type SettlementResult =
+type SettlementResult =
   | ({ outcome: 'applied'; settlement: SettlementValues } & LedgerUpdate)
   | { outcome: 'unchanged' }
   | { outcome: 'period_end_mismatch'; pendingSettlement: PendingSettlement };

@@ -1,9 +1,10 @@
 import { getCardHoldEnd } from '../accounts/cardHold';
 import { countDaysBetween, type CalendarDate } from '../calendar/calendarDate';
+import type { Employer } from '../documents/employer';
 import type { PayoutCard } from '../documents/user';
 import type { Withdrawal } from '../documents/withdrawal';
 import type { WithdrawalRefusal } from '../errorCodes';
-import { clampKopecks, subtractKopecks, type Kopecks } from '../money/kopecks';
+import { clampKopecks, subtractKopecks, toKopecks, type Kopecks } from '../money/kopecks';
 import type { AccountSummary } from './accountSummary';
 import { calculateWithdrawalTotal } from './balance';
 import type { LedgerState, PendingSettlement } from './ledgerState';
@@ -34,12 +35,16 @@ export function findAccountRefusal({
   return null;
 }
 
-export function findCardRefusal(
+function findCardRefusal(
   { employment, now }: AccountSummary,
   card: Pick<PayoutCard, 'created_at'> | null,
 ): WithdrawalRefusal | null {
   if (!card) return 'card_missing';
   return getCardHoldEnd(employment.card_cutoffs, card.created_at, now) ? 'card_on_hold' : null;
+}
+
+export function getMinimumAmount(employer: Employer): Kopecks {
+  return toKopecks(Math.max(1, employer.min_withdraw_kopecks));
 }
 
 export function findAmountRefusal(
@@ -48,7 +53,7 @@ export function findAmountRefusal(
 ): WithdrawalRefusal | null {
   // The employee is never charged a fee other than the one shown at confirmation.
   if (request.fee_kopecks !== employer.fee_fixed_kopecks) return 'fee_changed';
-  if (request.amount_kopecks < Math.max(1, employer.min_withdraw_kopecks)) return 'below_minimum';
+  if (request.amount_kopecks < getMinimumAmount(employer)) return 'below_minimum';
   if (calculateWithdrawalTotal(request) > balance.availableKopecks) return 'exceeds_available';
   return null;
 }

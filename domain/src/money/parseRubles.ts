@@ -2,7 +2,7 @@ import { KOPECKS_PER_RUBLE, toKopecks, type Kopecks } from './kopecks';
 
 export type AmountErrorCode = 'invalid_amount' | 'ambiguous_amount' | 'fractional_kopecks';
 
-export type AmountParseResult =
+type AmountParseResult =
   { isValid: true; kopecks: Kopecks } | { isValid: false; code: AmountErrorCode };
 
 // At most 11 integer digits, so that a percentage of any amount is a safe integer.

@@ -5,7 +5,7 @@ import { listTransactions, type Transaction } from '../transactions/transaction'
 import type { DateRange } from './statementRange';
 import { calculateStatementTotals, type StatementTotals } from './statementTotals';
 
-export interface StatementHeader {
+interface StatementHeader {
   employment: Pick<Employment, 'full_name' | 'personnel_no'>;
   employer: Pick<Employer, 'name' | 'inn' | 'time_zone'>;
   range: DateRange;

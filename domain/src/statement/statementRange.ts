@@ -22,7 +22,7 @@ export const STATEMENT_PRESETS = [
   'last_3_months',
   'last_12_months',
 ] as const;
-export type StatementPreset = (typeof STATEMENT_PRESETS)[number];
+type StatementPreset = (typeof STATEMENT_PRESETS)[number];
 
 export type StatementRangeError = 'invalid_date' | 'reversed' | 'too_long' | 'future_date';
 

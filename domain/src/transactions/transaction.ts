@@ -56,7 +56,7 @@ export type Transaction = TransactionValues & {
   occurred_at: Date;
 };
 
-export function getTransactionId(kind: TransactionKind, sourceId: string): string {
+function getTransactionId(kind: TransactionKind, sourceId: string): string {
   return `${kind}:${sourceId}`;
 }
 

@@ -13,7 +13,7 @@ export type AmountInputErrorCode =
   | 'below_minimum'
   | 'exceeds_available';
 
-export type AmountInputResult =
+type AmountInputResult =
   { isValid: true; kopecks: Kopecks } | { isValid: false; code: AmountInputErrorCode };
 
 /** Validates the text of the amount field against the balance and the current fee. */

@@ -1,6 +1,10 @@
 import type { WithdrawalRefusal } from '../errorCodes';
 import type { AccountSummary } from '../ledger/accountSummary';
-import { calculateMaximumAmount, findAccountRefusal } from '../ledger/withdrawalValidation';
+import {
+  calculateMaximumAmount,
+  findAccountRefusal,
+  getMinimumAmount,
+} from '../ledger/withdrawalValidation';
 import { KOPECKS_PER_RUBLE, toKopecks, type Kopecks } from '../money/kopecks';
 
 const PRESET_COUNT = 3;
@@ -25,18 +29,14 @@ export interface AmountOptions {
   initialKopecks: Kopecks | null;
 }
 
-function getMinimumAmount({ employer }: AccountSummary): Kopecks {
-  return toKopecks(Math.max(1, employer.min_withdraw_kopecks));
-}
-
 /** Returns the refusal that disables the Withdraw button, before a card and an amount are chosen. */
 export function findAvailabilityRefusal(summary: AccountSummary): WithdrawalRefusal | null {
-  const isBelowMinimum = summary.balance.availableKopecks < getMinimumAmount(summary);
+  const isBelowMinimum = summary.balance.availableKopecks < getMinimumAmount(summary.employer);
   return findAccountRefusal(summary) ?? (isBelowMinimum ? 'below_minimum' : null);
 }
 
 export function getAmountOptions(summary: AccountSummary): AmountOptions {
-  const minimumKopecks = getMinimumAmount(summary);
+  const minimumKopecks = getMinimumAmount(summary.employer);
   const maximumKopecks = calculateMaximumAmount(summary);
   const canSuggest = (amount: Kopecks): boolean =>
     amount >= minimumKopecks && amount < maximumKopecks;

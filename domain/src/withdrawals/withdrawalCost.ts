@@ -13,14 +13,14 @@ export function getCurrentMonthFees({ employment, today }: AccountSummary): Kope
   return employment.monthly_totals[getCalendarMonth(today)]?.fee_kopecks ?? ZERO_KOPECKS;
 }
 
-export interface PayDateChange {
+interface PayDateChange {
   payDate: CalendarDate;
   periodEnd: CalendarDate;
   beforeKopecks: Kopecks;
   afterKopecks: Kopecks;
 }
 
-export interface ForecastChange {
+interface ForecastChange {
   /** The pay dates that the withdrawal lowers, oldest first. */
   payDates: PayDateChange[];
   /** The part of the withdrawal that the days reported so far do not repay. */

@@ -1,7 +1,7 @@
 import { defineCallable, requireUserId } from '../platform/callable';
 import { deleteAccount, type AccountContext } from './deleteAccount';
 
-export interface AccountFunctions {
+interface AccountFunctions {
   deleteAccount: ReturnType<typeof defineCallable<'deleteAccount'>>;
 }
 

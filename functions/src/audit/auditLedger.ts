@@ -27,7 +27,7 @@ import { planAuditBatches, type AuditBatch } from './planAuditBatches';
 
 const CONCURRENCY = 4;
 
-export interface LedgerMismatch {
+interface LedgerMismatch {
   employment_id: string;
   /** A field of the employment, or `records` when a document cannot be parsed. */
   field: string;

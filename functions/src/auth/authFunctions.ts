@@ -5,7 +5,7 @@ import { getClientAddress } from './getClientAddress';
 import { requestCode } from './requestCode';
 import { verifyCode } from './verifyCode';
 
-export interface AuthFunctions {
+interface AuthFunctions {
   requestCode: ReturnType<typeof defineCallable<'requestCode'>>;
   verifyCode: ReturnType<typeof defineCallable<'verifyCode'>>;
 }

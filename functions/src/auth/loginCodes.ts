@@ -29,7 +29,7 @@ const loginCodeDocumentSchema = z.object({
   locked_until: instantSchema.nullable(),
   delete_at: instantSchema,
 });
-export type LoginCode = z.infer<typeof loginCodeDocumentSchema>;
+type LoginCode = z.infer<typeof loginCodeDocumentSchema>;
 
 const getLoginCodes = defineCollection('loginCodes', loginCodeDocumentSchema);
 

@@ -5,7 +5,7 @@ import { registerEmploymentCommands } from './employmentCommands';
 import { formatResult } from './formatResult';
 import { registerWithdrawalCommands } from './withdrawalCommands';
 
-export interface ProgramDependencies {
+interface ProgramDependencies {
   /** Called after the options are validated, so that help and usage errors need no database. */
   connectContext(): Promise<OperatorContext>;
   writeOut(text: string): void;

@@ -22,7 +22,7 @@ import {
 import { listInterestRequests } from '../employers/listInterestRequests';
 import { updateEmployer } from '../employers/updateEmployer';
 import type { CommandRunner } from './commandRunner';
-import { createInnOption, parseWith } from './options';
+import { createInnOption, createOptionParser } from './options';
 
 interface EmployerOptions {
   inn: string;
@@ -39,7 +39,7 @@ interface EmployerOptions {
 
 const integerTextSchema = z.string().trim().regex(/^\d+$/).transform(Number);
 
-const parsePayDays = parseWith(
+const parsePayDays = createOptionParser(
   z
     .string()
     .transform((text) => text.split(','))
@@ -48,12 +48,15 @@ const parsePayDays = parseWith(
     .pipe(payDaysSchema),
   'Expected one day from 1 to 15 and one from 16 to 31, such as 10,25',
 );
-const parseLimitPct = parseWith(
+const parseLimitPct = createOptionParser(
   integerTextSchema.pipe(percentSchema),
   'Expected an integer from 1 to 100',
 );
-const parseTimeZone = parseWith(timeZoneSchema, `Expected one of ${TIME_ZONES.join(', ')}`);
-const parseBoolean = parseWith(z.stringbool(), 'Expected true or false');
+const parseTimeZone = createOptionParser(
+  timeZoneSchema,
+  `Expected one of ${TIME_ZONES.join(', ')}`,
+);
+const parseBoolean = createOptionParser(z.stringbool(), 'Expected true or false');
 
 function parseAmount(text: string): Kopecks {
   const result = parseRubles(text);
@@ -82,7 +85,11 @@ function addEmployerOptions(command: Command, mode: 'create' | 'update'): Comman
   }
 
   command.addOption(createInnOption().makeOptionMandatory());
-  addTerm('--name <name>', 'name that employees search for', parseWith(employerNameSchema));
+  addTerm(
+    '--name <name>',
+    'name that employees search for',
+    createOptionParser(employerNameSchema),
+  );
   addTerm('--pay-days <days>', 'one day in each half of the month, such as 10,25', parsePayDays);
   addTerm('--fee-rub <rubles>', 'fee per withdrawal', parseAmount);
   addTerm('--min-withdraw-rub <rubles>', 'smallest withdrawal', parseAmount);

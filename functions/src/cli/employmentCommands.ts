@@ -5,7 +5,7 @@ import { getEmployments } from '../platform/collections';
 import { getEmploymentId } from '../platform/documentIds';
 import type { ServerContext } from '../platform/serverContext';
 import type { CommandRunner } from './commandRunner';
-import { createInnOption, parseWith } from './options';
+import { createInnOption, createOptionParser } from './options';
 
 interface EmploymentOptions {
   inn: string;
@@ -38,7 +38,11 @@ export function registerEmploymentCommands(program: Command, runCommand: Command
     .command('show-employment')
     .description('print the balance of an employee as the app computes it')
     .addOption(createInnOption().makeOptionMandatory())
-    .requiredOption('--personnel-no <number>', 'personnel number', parseWith(personnelNumberSchema))
+    .requiredOption(
+      '--personnel-no <number>',
+      'personnel number',
+      createOptionParser(personnelNumberSchema),
+    )
     .action((options: EmploymentOptions) =>
       runCommand((context) => describeEmployment(context, options)),
     );

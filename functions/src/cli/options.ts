@@ -3,7 +3,7 @@ import { InvalidArgumentError, Option } from 'commander';
 import type * as z from 'zod';
 
 /** Returns an option parser that reports the first issue of `schema`, or `message`, as a usage error. */
-export function parseWith<Value>(
+export function createOptionParser<Value>(
   schema: z.ZodType<Value>,
   message?: string,
 ): (text: string) => Value {
@@ -17,6 +17,6 @@ export function parseWith<Value>(
 /** The option is optional until `makeOptionMandatory` is called. */
 export function createInnOption(): Option {
   return new Option('--inn <inn>', 'INN of the employer').argParser(
-    parseWith(innSchema, 'Expected 10 digits with a valid checksum'),
+    createOptionParser(innSchema, 'Expected 10 digits with a valid checksum'),
   );
 }

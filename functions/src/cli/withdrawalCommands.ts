@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { SECOND_MS, WITHDRAWAL_STATUSES, type WithdrawalStatus } from '@poluchka/domain';
 import { Option, type Command } from 'commander';
 import * as z from 'zod';
@@ -7,7 +7,7 @@ import { loadEmployerByInn } from '../employers/loadEmployer';
 import { listWithdrawals } from '../withdrawals/listWithdrawals';
 import { resolveWithdrawal, type WithdrawalResolution } from '../withdrawals/resolveWithdrawal';
 import type { CommandRunner, OperatorContext } from './commandRunner';
-import { createInnOption, parseWith } from './options';
+import { createInnOption, createOptionParser } from './options';
 
 const DEFAULT_LIST_LIMIT = 1000;
 
@@ -23,7 +23,7 @@ async function runResolution(
     console.error(`Waiting for the processor call in progress for id=${id}`);
   }
   while (result.outcome === 'lease_active') {
-    await sleep(SECOND_MS);
+    await waitForTimeout(SECOND_MS);
     result = await resolveWithdrawal(context, resolution);
   }
   if (result.outcome === 'not_found') throw new Error(`No withdrawal has id=${id}`);
@@ -54,7 +54,7 @@ export function registerWithdrawalCommands(program: Command, runCommand: Command
     .option(
       '--limit <count>',
       'maximum number of rows',
-      parseWith(
+      createOptionParser(
         z.coerce.number().int().min(1).max(100_000),
         'Expected an integer from 1 to 100000',
       ),
@@ -70,7 +70,7 @@ export function registerWithdrawalCommands(program: Command, runCommand: Command
     .requiredOption(
       '--id <id>',
       'id of the withdrawal',
-      parseWith(z.string().regex(/^[\w-]+$/), 'Expected an id from list-withdrawals'),
+      createOptionParser(z.string().regex(/^[\w-]+$/), 'Expected an id from list-withdrawals'),
     )
     .addOption(
       new Option('--status <status>', 'paid adds it to the debt; failed releases the amount')
@@ -80,7 +80,7 @@ export function registerWithdrawalCommands(program: Command, runCommand: Command
     .requiredOption(
       '--reason <text>',
       'evidence for the audit log; the employee does not see it',
-      parseWith(z.string().trim().min(1).max(1000), 'Expected 1 to 1000 characters'),
+      createOptionParser(z.string().trim().min(1).max(1000), 'Expected 1 to 1000 characters'),
     )
     .action((options: ResolveOptions) => runCommand((context) => runResolution(context, options)));
 

@@ -1,7 +1,7 @@
 import { getEmployers, getInterestRequests } from '../platform/collections';
 import type { ServerContext } from '../platform/serverContext';
 
-export interface InterestSummary {
+interface InterestSummary {
   inn: string;
   /** Null when no employer has this INN. */
   name: string | null;

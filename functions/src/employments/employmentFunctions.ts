@@ -3,7 +3,7 @@ import type { ServerContext } from '../platform/serverContext';
 import { matchEmployment } from './matchEmployment';
 import { setPersonalLimit } from './setPersonalLimit';
 
-export interface EmploymentFunctions {
+interface EmploymentFunctions {
   matchEmployment: ReturnType<typeof defineCallable<'matchEmployment'>>;
   setPersonalLimit: ReturnType<typeof defineCallable<'setPersonalLimit'>>;
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const MAX_REPORTED_ERROR_COUNT = 1000;
+const MAX_REPORTED_ERROR_COUNT = 1000;
 
 export const ROW_ERROR_CODES = [
   'invalid_row',
@@ -35,7 +35,7 @@ const rowErrorSchema = z.object({
   code: z.enum(ROW_ERROR_CODES),
   message: z.string(),
 });
-export type RowError = z.infer<typeof rowErrorSchema>;
+type RowError = z.infer<typeof rowErrorSchema>;
 export type RowProblem = Omit<RowError, 'row_number'>;
 
 const countSchema = z.int().nonnegative();
@@ -56,7 +56,7 @@ export const importReportSchema = z.object({
 });
 export type ImportReport = z.infer<typeof importReportSchema>;
 
-export type RowStatus = 'created' | 'updated' | 'unchanged' | 'stale';
+type RowStatus = 'created' | 'updated' | 'unchanged' | 'stale';
 
 export interface RowResult {
   rowNumber: number;

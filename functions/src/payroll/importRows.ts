@@ -28,7 +28,7 @@ const getPayrollImports = defineCollection(
   }),
 );
 
-export interface ImportRequest<Row = unknown> {
+interface ImportRequest<Row = unknown> {
   employerId: string;
   kind: ImportKind;
   rows: Row[];

@@ -7,7 +7,7 @@ import type { ServerContext } from '../platform/serverContext';
 import { closeDuePeriods } from './closeDuePeriods';
 import { handlePayrollRequest } from './http/handlePayrollRequest';
 
-export interface PayrollFunctions {
+interface PayrollFunctions {
   importPayroll: HttpsFunction;
   closeDuePeriods: ScheduleFunction;
 }

@@ -24,7 +24,7 @@ type CounterDocument = z.infer<typeof counterDocumentSchema>;
 export const getRateLimits = defineCollection('rateLimits', counterDocumentSchema);
 
 /** The document that counts the events of one subject in the current window. */
-export interface Counter {
+interface Counter {
   limitName: RateLimitName;
   reference: DocumentReference<CounterDocument>;
   capacity: number;

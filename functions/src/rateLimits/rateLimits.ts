@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@poluchka/domain';
 
-export interface RateLimit {
+interface RateLimit {
   /** The number of events allowed in one window. */
   capacity: number;
   windowMs: number;

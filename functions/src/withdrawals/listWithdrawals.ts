@@ -7,7 +7,7 @@ import {
 import { getWithdrawals } from '../platform/collections';
 import type { ServerContext } from '../platform/serverContext';
 
-export type WithdrawalListRow = Pick<
+type WithdrawalListRow = Pick<
   Withdrawal,
   'status' | 'amount_kopecks' | 'fee_kopecks' | 'failure_reason' | 'processor_reference'
 > & { id: string; created_at: string; age_minutes: number };

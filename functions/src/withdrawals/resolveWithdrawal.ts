@@ -28,7 +28,7 @@ export interface WithdrawalResolution {
   actor: string;
 }
 
-export type ResolutionResult =
+type ResolutionResult =
   | { outcome: 'resolved' | 'not_found' | 'lease_active' }
   | { outcome: 'invalid_transition'; currentStatus: Withdrawal['status'] };
 

@@ -12,7 +12,7 @@ import { reconcileWithdrawals } from './reconcileWithdrawals';
 
 const WITHDRAWAL_PATH = 'withdrawals/{withdrawalId}';
 
-export interface WithdrawalFunctions {
+interface WithdrawalFunctions {
   createCardSession: ReturnType<typeof defineCallable<'createCardSession'>>;
   processWithdrawal: ReturnType<typeof onDocumentCreated<typeof WITHDRAWAL_PATH>>;
   reconcileWithdrawals: ScheduleFunction;

@@ -13,7 +13,7 @@ export interface ImportContext extends PayrollContext {
 /** A row of any file format, before validation. */
 export type SourceRow = { rowNumber: number } & ({ cells: unknown } | { problem: RowProblem });
 
-export interface KeyedValues<Values> {
+interface KeyedValues<Values> {
   /** Identifies the record within its employment. Rows are applied in key order. */
   key: string;
   /** Only primitive properties. */
@@ -45,7 +45,7 @@ export interface RowEffect {
   write?(): void;
 }
 
-export interface RowApplier<Values> {
+interface RowApplier<Values> {
   applyRow(values: Values, employee: EmployeeImport<Values>): RowEffect;
   /** Writes the documents that several rows share, once. */
   flushWrites?(): void;

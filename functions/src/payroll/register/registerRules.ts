@@ -12,7 +12,7 @@ import {
 import { FeedError } from '../FeedError';
 import { getDueUpdate, type PayrollContext } from '../payrollContext';
 
-export type RegisterAmounts = Pick<
+type RegisterAmounts = Pick<
   ClosureValues,
   | 'requested_withholding_kopecks'
   | 'carry_over_kopecks'

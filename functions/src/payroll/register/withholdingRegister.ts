@@ -24,7 +24,7 @@ import {
   type RegisterRow,
 } from './registerRules';
 
-export interface RegisterRequest {
+interface RegisterRequest {
   employerId: string;
   periodEnd: CalendarDate;
   /** Limits the register to one employee. */
