@@ -1,9 +1,6 @@
-import { addCalendarDays, listTransactions } from '@poluchka/domain';
-import {
-  createAccrualRecord,
-  createSettlementRecord,
-  createWithdrawalRecord,
-} from '../fixtures/sourceRecords';
+import { listTransactions } from '@poluchka/domain';
+import { createLongHistory } from '../fixtures/longHistory';
+import { createAccrualRecord } from '../fixtures/sourceRecords';
 import { storeSourceRecords } from '../support/storeSourceRecords';
 import { startDocumentReadCounter } from './support/documentReads';
 import { expect, test as baseTest } from './support/fixtures';
@@ -16,20 +13,6 @@ const test = baseTest.extend({
   employee: async ({ backend, employer }, use) =>
     use(await backend.linkEmployee(await backend.enrollEmployee(employer))),
 });
-
-/** Returns 3,000 operations, newest first. Twenty withdrawals, more than a page, share a timestamp. */
-function createLongHistory(employmentId, today) {
-  const owner = { employment_id: employmentId };
-  return listPastDates(today, 1430).flatMap((date, dayIndex) => [
-    ...Array.from({ length: dayIndex === 3 ? 20 : 0 }, (_, index) =>
-      createWithdrawalRecord(199 - index, `${date}T12:00:00+03:00`, owner),
-    ),
-    ...(dayIndex % 14 === 0 && dayIndex < 1400
-      ? [createSettlementRecord(date, addCalendarDays(date, -10), owner)]
-      : []),
-    createAccrualRecord(date, owner),
-  ]);
-}
 
 async function storeAccruals(backend, employee, dayCount, amounts = {}) {
   const values = { employment_id: employee.employmentId, ...amounts };
