@@ -13,6 +13,7 @@ async function pullToRefresh() {
 
 test('pull to refresh on Transactions loads new rows, and a failed refresh keeps them', async () => {
   await renderApp();
+  await pressControl('Открыть меню');
   await pressControl('Операции');
   expect(screen.getByText('Операций пока нет')).toBeTruthy();
 

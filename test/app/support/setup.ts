@@ -10,6 +10,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+// The stack navigator imports InteractionManager, which logs a deprecation warning in every file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'ru' }]) }));
 // The Chromium tests run the real SDK against the emulators. These stand-ins let a test choose the
