@@ -2,8 +2,15 @@ import { beforeEach, expect, it, jest } from '@jest/globals';
 import { addDuration, HOUR_MS, MINUTE_MS } from '@poluchka/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FirebaseError } from 'firebase/app';
+import { endSession } from '../../app/src/services/session/sessionStore';
 import { fakeServer, getDocFromServer } from './support/fakeFirestore';
-import { advanceTime, pressControl, renderApp, restartApp } from './support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  readStorageSnapshot,
+  renderApp,
+  restartApp,
+} from './support/renderApp';
 import * as samples from './support/sampleDocuments';
 
 type Write = { path: string; data: object };
@@ -31,6 +38,14 @@ const PENDING_TITLE = 'Переводим деньги';
 
 function storeWrite({ path, data }: Write) {
   fakeServer.setDocument(path, data);
+}
+
+function storePaidWrite({ path, data }: Write) {
+  storeWrite({ path, data: { ...data, status: 'paid' } });
+  fakeServer.setDocument(samples.EMPLOYMENT_PATH, {
+    ...samples.SAMPLE_EMPLOYMENT,
+    next_withdrawal_sequence: 2,
+  });
 }
 
 async function openFormWithAmount() {
@@ -69,7 +84,7 @@ it('lets a screen reader adjust the amount with the slider', async () => {
     nativeEvent: { actionName: 'increment' },
   });
   await advanceTime();
-  expect(screen.getByDisplayValue('1050')).toBeTruthy();
+  expect(screen.getByDisplayValue('1 050')).toBeTruthy();
 });
 
 it('does not commit when the app was suspended between the read and the write', async () => {
@@ -107,24 +122,66 @@ it('shows the result of a commit that reaches the server after it was reported a
   expect(mockCommit).toHaveBeenCalledTimes(1);
 });
 
-it('does not resend a request after the process ended during its commit', async () => {
+it('reports the stored amount when a late commit precedes a retry with another amount', async () => {
   await openFormWithAmount();
-  mockCommit.mockReturnValueOnce(new Promise(() => {}));
+  mockCommit.mockRejectedValueOnce(new FirebaseError('deadline-exceeded', 'Request time out'));
   await pressControl('Подтвердить');
-  await restartApp();
+  fireEvent.changeText(screen.getByDisplayValue('1 000'), '2000');
+  const readDelayMs = 5000;
+  mockRead.mockImplementationOnce(async (reference) => {
+    await new Promise((resolve) => setTimeout(resolve, readDelayMs));
+    storePaidWrite(mockCommit.mock.calls[0]![0]);
+    return getDocFromServer(reference);
+  });
 
-  expect(screen.getByText(/не отправлена/)).toBeTruthy();
+  await pressControl('Подтвердить');
+  await pressControl('Назад');
+  await advanceTime(readDelayMs);
+
+  expect(screen.getByText(/^Заявка на 1\s000,00\s₽ дошла/)).toBeTruthy();
   expect(mockCommit).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [false, /не отправлена/],
+  [true, /^Заявка на 1\s000,00\s₽ дошла/],
+])(
+  'reports without resending a request with isStored=%s when the process ends at its commit',
+  async (isStored, expectedText) => {
+    await openFormWithAmount();
+    let snapshot;
+    mockCommit.mockImplementationOnce(async (write) => {
+      snapshot = await readStorageSnapshot();
+      if (isStored) storePaidWrite(write);
+      await new Promise(() => {});
+    });
+    await pressControl('Подтвердить');
+
+    await restartApp(snapshot);
+
+    expect(screen.getByText(expectedText)).toBeTruthy();
+    expect(mockCommit).toHaveBeenCalledTimes(1);
+  },
+);
+
+it('leaves no request on the device when its commit ends after sign-out', async () => {
+  const dependencies = await openFormWithAmount();
+  const commitDelayMs = 5000;
+  mockCommit.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, commitDelayMs)),
+  );
+  await pressControl('Подтвердить');
+
+  await act(() => endSession(dependencies));
+  await advanceTime(commitDelayMs);
+
+  expect(JSON.stringify(await readStorageSnapshot())).not.toContain(samples.USER_ID);
 });
 
 it('reports a request of another phone with the same id, and uses the next id afterwards', async () => {
   await openFormWithAmount();
   mockRead.mockImplementationOnce((reference) => {
-    fakeServer.setDocument(FIRST_PATH, { ...samples.SAMPLE_WITHDRAWAL, status: 'paid' });
-    fakeServer.setDocument(samples.EMPLOYMENT_PATH, {
-      ...samples.SAMPLE_EMPLOYMENT,
-      next_withdrawal_sequence: 2,
-    });
+    storePaidWrite({ path: FIRST_PATH, data: samples.SAMPLE_WITHDRAWAL });
     return getDocFromServer(reference);
   });
   await pressControl('Подтвердить');

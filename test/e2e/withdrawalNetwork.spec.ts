@@ -98,7 +98,6 @@ test('an unknown outcome survives a restart and resolves without a write', async
   await getConfirmButton(page).click();
   await expect(page.getByRole('heading', UNKNOWN_OUTCOME)).toBeVisible();
   await expectSinglePayout(backend, employee, 1_000_00);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('outcome'));
 
   await page.reload();
   await expect(page.getByTestId('submission-notice')).toContainText(UNKNOWN_OUTCOME.name);
@@ -143,7 +142,7 @@ for (const [step, url] of [
     await backend.importRecentAccruals(employee, 6);
     await expect(page.getByTestId('withdraw-screen')).toContainText('6 000,00 ₽');
     await expect(getVisibleElement(page, 'submission-notice')).toContainText('не отправлена');
-    await expect(getAmountField(page)).toHaveValue('1000');
+    await expect(getAmountField(page)).toHaveValue('1 000');
     expect(await listWithdrawals(backend, employee)).toEqual([]);
     expect(requestIds).toHaveLength(step === 'read' ? 0 : 1);
 

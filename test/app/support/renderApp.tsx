@@ -6,21 +6,36 @@ import type { AppDependencies, FirebaseServices } from '../../../app/src/global/
 import { clockStore } from '../../../app/src/services/clock/serverClock';
 import { connectivityStore } from '../../../app/src/services/network/connectivity';
 import { preferencesStore } from '../../../app/src/services/preferences/usePreferences';
+import { submissionStore } from '../../../app/src/services/withdrawals/submissionStore';
 import { fakeServer } from './fakeFirestore';
 import * as samples from './sampleDocuments';
 
-export const SESSION_STORAGE_KEY = 'session.userId';
+const SESSION_STORAGE_KEY = 'session.userId';
 /** Longer than any transition and than the write interval of the cache. */
 const SETTLE_DURATION_MS = 1000;
 
-// Each test starts on a device where the sample user is signed in and nothing is cached.
-beforeEach(async () => {
-  jest.useFakeTimers({ now: samples.NOW });
+type StorageSnapshot = [key: string, value: string][];
+
+export async function readStorageSnapshot() {
+  return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) as StorageSnapshot;
+}
+
+/** Discards the module state that a new process would not have, and replaces the storage. */
+async function resetDevice(snapshot: StorageSnapshot) {
   clockStore.setState(clockStore.getInitialState());
   connectivityStore.setState(connectivityStore.getInitialState());
   preferencesStore.setState(preferencesStore.getInitialState());
+  submissionStore.setState(submissionStore.getInitialState());
   await AsyncStorage.clear();
-  await AsyncStorage.setItem(SESSION_STORAGE_KEY, samples.USER_ID);
+  await AsyncStorage.multiSet(snapshot);
+}
+
+// Each test starts on a device where the sample user is signed in and nothing is cached.
+beforeEach(async () => {
+  // Fake timers stay on through the unmount. React Native would pass the id of a fake immediate to
+  // the real `clearImmediate`, after which Node runs no immediates and Jest never finishes.
+  jest.useFakeTimers({ now: samples.NOW });
+  await resetDevice([[SESSION_STORAGE_KEY, samples.USER_ID]]);
   fakeServer.reset();
   fakeServer.setDocument(samples.USER_PATH, samples.SAMPLE_USER);
   fakeServer.setDocument(samples.EMPLOYER_PATH, samples.SAMPLE_EMPLOYER);
@@ -59,10 +74,12 @@ export async function renderApp(dependencies = createTestDependencies()) {
   return dependencies;
 }
 
-export async function restartApp(dependencies = createTestDependencies()) {
+/** With `snapshot`, simulates a process that was terminated when the snapshot was taken. */
+export async function restartApp(snapshot?: StorageSnapshot) {
   await advanceTime();
   screen.unmount();
-  return renderApp(dependencies);
+  await resetDevice(snapshot ?? (await readStorageSnapshot()));
+  return renderApp();
 }
 
 /** Presses the last match, which is the one in an open dialog or menu. */

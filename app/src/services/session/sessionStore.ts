@@ -5,6 +5,7 @@ import type { AppDependencies } from '../../global/AppDependencies';
 import { applyTimeout } from '../firebase/requestTimeout';
 import { resetPrivacyPreferences } from '../preferences/usePreferences';
 import { removePersistedCaches } from '../query/persistedCache';
+import { saveSubmission } from '../withdrawals/submissionStore';
 
 // Firebase Auth waits for a network response before it reports the restored user, so the app stores
 // the uid itself. That record is the commit point: it is written last on sign-in and removed first
@@ -21,6 +22,7 @@ function removeUserData(dependencies: AppDependencies): Promise<unknown> {
   resetPrivacyPreferences();
   const steps = [
     removePersistedCaches(),
+    saveSubmission(null),
     statementExporter.removeGeneratedFiles(),
     signOut(firebase.auth),
   ];

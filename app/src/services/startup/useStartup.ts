@@ -6,9 +6,11 @@ import { watchDeviceState } from '../network/watchDeviceState';
 import { preferencesStore } from '../preferences/usePreferences';
 import { watchLanguage } from '../preferences/watchLanguage';
 import { restoreSession } from '../session/sessionStore';
+import { submissionStore } from '../withdrawals/submissionStore';
 
 async function restoreStoredState(dependencies: AppDependencies): Promise<void> {
-  await Promise.all([preferencesStore, clockStore].map(async ({ persist }) => persist.rehydrate()));
+  const stores = [preferencesStore, clockStore, submissionStore];
+  await Promise.all(stores.map(async ({ persist }) => persist.rehydrate()));
   await restoreSession(dependencies);
 }
 

@@ -3,7 +3,7 @@ import { doc, runTransaction, serverTimestamp, type Firestore } from 'firebase/f
 import { getServerTime } from '../clock/serverClock';
 import { getOptionalData, getWithdrawals } from '../firebase/collections';
 import { isPermissionDenied } from '../firebase/errorDetails';
-import { applyTimeout, REQUEST_TIMEOUT_MS } from '../firebase/requestTimeout';
+import { applyTimeout } from '../firebase/requestTimeout';
 
 /** The fields that the app writes, with the document id. */
 export type WithdrawalRequest = WithId<
@@ -54,14 +54,17 @@ export async function findRequestResult(
   }
 }
 
-/** Creates the withdrawal unless its id exists. Unlike `setDoc`, it never queues. Never rejects. */
+/**
+ * Creates the withdrawal unless its id exists or `Date.now()` has passed `deadlineMs`. Unlike
+ * `setDoc`, it never queues. Never rejects.
+ */
 export async function sendWithdrawalRequest(
   firestore: Firestore,
   request: WithdrawalRequest,
+  deadlineMs: number,
 ): Promise<RequestResult> {
   const { id, ...fields } = request;
   const reference = doc(getWithdrawals(firestore), id);
-  const deadlineMs = Date.now() + REQUEST_TIMEOUT_MS;
   let isCommitSent = false;
   try {
     // The commit has only the timeout of the SDK, which aborts it; `applyTimeout` would not.

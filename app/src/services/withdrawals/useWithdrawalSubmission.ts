@@ -1,9 +1,12 @@
 import { getWithdrawalId, SECOND_MS, type Kopecks } from '@poluchka/domain';
 import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useAppDependencies } from '../../global/AppDependencies';
 import type { Account } from '../account/useAccount';
+import { REQUEST_TIMEOUT_MS } from '../firebase/requestTimeout';
 import { useFirestore } from '../firebase/useFirestore';
+import { useConnectivity } from '../network/useConnectivity';
 import { HISTORY_KEY } from '../query/queryKeys';
 import { useSession, useUserId } from '../session/useSession';
 import {
@@ -12,22 +15,19 @@ import {
   type RequestResult,
   type WithdrawalRequest,
 } from './sendWithdrawalRequest';
+import { saveSubmission, submissionStore, type Submission } from './submissionStore';
 import { getWithdrawalKey } from './useWithdrawal';
 
 const LOOKUP_INTERVAL_MS = 3 * SECOND_MS;
+const SEND_FILTER = { mutationKey: ['sendWithdrawalRequest'] };
 
-export type Submission = {
-  request: WithdrawalRequest;
-  outcome: RequestResult['outcome'] | 'sending';
-};
-
-export interface WithdrawalDraft {
+interface WithdrawalDraft {
   account: Account;
   cardId: string;
   amountKopecks: Kopecks;
 }
 
-export interface WithdrawalSubmission {
+interface WithdrawalSubmission {
   /** The latest request, until the user has seen its outcome. */
   submission: Submission | null;
   isSending: boolean;
@@ -39,12 +39,12 @@ export interface WithdrawalSubmission {
   dismissSubmission: () => void;
 }
 
-function isUnresolved(submission: Submission | null | undefined): boolean {
+function isUnresolved(submission: Submission | null): boolean {
   return submission?.outcome === 'sending' || submission?.outcome === 'unknown';
 }
 
 /** A commit can reach the server after its timeout, so `not_sent` is checked on account changes. */
-function needsLookup(submission: Submission | null | undefined): boolean {
+function needsLookup(submission: Submission | null): boolean {
   return isUnresolved(submission) || submission?.outcome === 'not_sent';
 }
 
@@ -68,79 +68,86 @@ function createRequest(
   };
 }
 
+function dismissSubmission(): void {
+  if (!isUnresolved(submissionStore.getState().submission)) void saveSubmission(null);
+}
+
 /**
- * The client side of the withdrawal protocol. The submission is stored in the persisted query
- * cache, so it outlasts the screen and the process. An unknown outcome is resolved by reads only.
+ * The client side of the withdrawal protocol. A request is stored on the device before it is sent,
+ * so it outlasts the screen and the process. An unknown outcome is resolved by reads only.
  */
 export function useWithdrawalSubmission(): WithdrawalSubmission {
   const client = useQueryClient();
   const firestore = useFirestore();
+  const { crashReporter } = useAppDependencies();
   const userId = useUserId();
   const { employmentId } = useSession();
-  const queryKey = useMemo(() => [HISTORY_KEY, 'submission', employmentId], [employmentId]);
-  const mutationFilter = { mutationKey: queryKey };
-  const isSending = useIsMutating(mutationFilter) > 0;
+  const { isOffline } = useConnectivity();
+  const isSending = useIsMutating(SEND_FILTER) > 0;
+  const stored = useStore(submissionStore, getSubmission);
 
-  function getSubmission(): Submission | null {
-    return client.getQueryData<Submission | null>(queryKey) ?? null;
+  function getSubmission({ submission } = submissionStore.getState()): Submission | null {
+    return submission?.request.employment_id === employmentId ? submission : null;
   }
 
-  function recordResult(request: WithdrawalRequest, result: RequestResult): Submission {
+  async function recordResult(attempt: Submission, result: RequestResult): Promise<void> {
+    // A retry, a dismissal or a sign-out has superseded `attempt`.
+    if (getSubmission() !== attempt) return;
+    let { request } = attempt;
     if (result.outcome === 'submitted') {
       client.setQueryData(getWithdrawalKey(request.id), (live) => live ?? result.withdrawal);
+      // The server can have stored an earlier attempt, with another amount.
+      request = { ...request, amount_kopecks: result.withdrawal.amount_kopecks };
     }
-    return { request, outcome: result.outcome };
+    await saveSubmission({ request, outcome: result.outcome });
   }
 
-  const { data = null } = useQuery<Submission | null>({
-    queryKey,
+  useQuery({
+    queryKey: [HISTORY_KEY, 'submissionLookup'],
     async queryFn() {
-      const current = getSubmission();
+      const attempt = getSubmission();
       // A read that overlaps a commit could miss it and report `not_sent`.
-      if (!current || !needsLookup(current) || client.isMutating(mutationFilter)) return current;
-      const result = await findRequestResult(firestore, current.request);
-      return result.outcome === 'unknown' ? current : recordResult(current.request, result);
+      if (!attempt || !needsLookup(attempt) || client.isMutating(SEND_FILTER)) return null;
+      const result = await findRequestResult(firestore, attempt.request);
+      if (result.outcome !== 'unknown') await recordResult(attempt, result);
+      return null;
     },
-    enabled: ({ state }) => !isSending && needsLookup(state.data),
-    staleTime: ({ state }) => (isUnresolved(state.data) ? 0 : Infinity),
-    refetchInterval: ({ state }) => isUnresolved(state.data) && LOOKUP_INTERVAL_MS,
+    enabled: !isSending && !isOffline && needsLookup(stored),
+    staleTime: 0,
+    refetchInterval: isUnresolved(stored) && LOOKUP_INTERVAL_MS,
+    meta: { persist: false },
   });
 
   const { mutate } = useMutation({
-    ...mutationFilter,
+    ...SEND_FILTER,
     async mutationFn(attempt: Submission) {
-      await client.cancelQueries({ queryKey });
-      client.setQueryData(queryKey, attempt);
-      const result = await sendWithdrawalRequest(firestore, attempt.request);
+      const deadlineMs = Date.now() + REQUEST_TIMEOUT_MS;
+      // A full disk must not block the request: its id alone prevents a second payout.
+      await saveSubmission(attempt).catch(crashReporter.reportError);
+      const result = await sendWithdrawalRequest(firestore, attempt.request, deadlineMs);
       // A retry that was not sent says nothing about the earlier commit.
       if (attempt.outcome === 'unknown' && result.outcome === 'not_sent') return;
-      client.setQueryData(queryKey, recordResult(attempt.request, result));
+      await recordResult(attempt, result);
     },
   });
 
-  // The guards read the client and not the rendered state, which a double tap can precede.
+  // The guards read the stores and not the rendered state, which a double tap can precede.
   function submitDraft(draft: WithdrawalDraft): void {
     const previous = getSubmission();
-    if (client.isMutating(mutationFilter)) return;
+    if (client.isMutating(SEND_FILTER)) return;
     if (isUnresolved(previous) || previous?.outcome === 'submitted') return;
     mutate({ request: createRequest(userId, draft, previous), outcome: 'sending' });
   }
 
   function resendRequest(): void {
     const previous = getSubmission();
-    if (client.isMutating(mutationFilter)) return;
+    if (client.isMutating(SEND_FILTER)) return;
     if (previous && isUnresolved(previous)) mutate({ ...previous, outcome: 'unknown' });
   }
 
-  const dismissSubmission = useCallback(() => {
-    if (isUnresolved(client.getQueryData<Submission | null>(queryKey))) return;
-    // A lookup in progress would restore the submission.
-    void client.cancelQueries({ queryKey });
-    client.setQueryData(queryKey, null);
-  }, [client, queryKey]);
-
-  // `sending` without a mutation was restored after the process ended during the request.
-  const isInterrupted = data?.outcome === 'sending' && !isSending;
-  const submission: Submission | null = isInterrupted ? { ...data, outcome: 'unknown' } : data;
+  // `sending` without a mutation was restored after the process ended during the request. The
+  // store can render before `isSending` does, so this reads the client.
+  const isInterrupted = stored?.outcome === 'sending' && !client.isMutating(SEND_FILTER);
+  const submission: Submission | null = isInterrupted ? { ...stored, outcome: 'unknown' } : stored;
   return { submission, isSending, submitDraft, resendRequest, dismissSubmission };
 }
