@@ -13,7 +13,7 @@ import {
   RECONNECT_INTERVAL_MS,
 } from '../../app/src/services/network/watchServerConnection';
 import { endSession } from '../../app/src/services/session/sessionStore';
-import { setNetworkConnected } from './support/deviceEvents';
+import { setAppState, setNetworkConnected } from './support/deviceEvents';
 import { fakeServer, getDocsFromServer } from './support/fakeFirestore';
 import {
   advanceTime,
@@ -97,6 +97,19 @@ describe('connectivity', () => {
     await setNetworkConnected(false);
     fakeServer.setResponding(true);
     await setNetworkConnected(true);
+    expectHomeState('5 000,00 ₽');
+  });
+
+  test('reconnects in the foreground when the network returned with no event in the background', async () => {
+    await renderApp();
+    await setNetworkConnected(false);
+    await setAppState('background');
+    await setNetworkConnected(true, { hasEvent: false });
+    expectHomeState('5 000,00 ₽', { isOffline: true });
+
+    await setAppState('active');
+    await advanceTime();
+
     expectHomeState('5 000,00 ₽');
   });
 

@@ -29,6 +29,18 @@ async function expectLiveFigures(page: Page, expectedAmount: string) {
   await expect(withdrawButton).toBeEnabled();
 }
 
+/** Applies from the next page load. `page.clock` would break `UTCDate`, a subclass of `Date`. */
+async function shiftDeviceClock(page: Page, offsetMs: number) {
+  await page.addInitScript((shiftMs) => {
+    const { now } = Date;
+    Date.now = () => now() + shiftMs;
+    globalThis.Date = new Proxy(Date, {
+      construct: (target, parameters, newTarget) =>
+        Reflect.construct(target, parameters.length > 0 ? parameters : [Date.now()], newTarget),
+    });
+  }, offsetMs);
+}
+
 test.describe('signed in', () => {
   test.beforeEach(async ({ page, employee, signIn }) => {
     await signIn(employee.phone);
@@ -63,6 +75,8 @@ test.describe('signed in', () => {
   }) => {
     await expect.poll(() => readDeviceStorage(page)).toContain('work_date');
     network.setBackendReachable(false);
+    // The SDK retries an idle stream for up to 45 seconds before it reports the disconnection.
+    await expect(locateHomeControls(page).offlineNotice).toBeVisible({ timeout: 90_000 });
     await expectSavedFigures(page);
 
     // The second restart reads a cache that was written after failed requests.
@@ -110,7 +124,7 @@ test.describe('signed in', () => {
   test('a phone clock that is set 60 days ahead between starts does not block a withdrawal', async ({
     page,
   }) => {
-    await page.clock.install({ time: Date.now() + 60 * DAY_MS });
+    await shiftDeviceClock(page, 60 * DAY_MS);
     await page.reload();
     await expectLiveFigures(page, '5 000,00 ₽');
   });
@@ -121,7 +135,7 @@ test('a phone clock that is 60 days ahead at sign-in does not block a withdrawal
   employee,
   signIn,
 }) => {
-  await page.clock.install({ time: Date.now() + 60 * DAY_MS });
+  await shiftDeviceClock(page, 60 * DAY_MS);
   await signIn(employee.phone);
   await expectLiveFigures(page, '5 000,00 ₽');
 });

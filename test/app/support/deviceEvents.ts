@@ -9,13 +9,21 @@ type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 const backListeners = new Set<BackListener>();
 const networkListeners = new Set<(state: NetInfoState) => void>();
+let networkState = {} as NetInfoState;
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
   return { remove: () => void listeners.delete(listener) };
 }
 
+function emitNetworkState() {
+  networkListeners.forEach((listener) => listener(networkState));
+  return networkState;
+}
+
 beforeEach(() => {
+  networkState = { isConnected: true } as NetInfoState;
+  jest.mocked(NetInfo.refresh).mockImplementation(async () => emitNetworkState());
   jest
     .spyOn(AppState, 'addEventListener')
     .mockImplementation((_type, listener) => addListener(appStateListeners, listener));
@@ -32,8 +40,9 @@ export async function setAppState(status: AppStateStatus) {
   await act(async () => appStateListeners.forEach((listener) => listener(status)));
 }
 
-export async function setNetworkConnected(isConnected: boolean) {
-  act(() => networkListeners.forEach((listener) => listener({ isConnected } as NetInfoState)));
+export async function setNetworkConnected(isConnected: boolean, { hasEvent = true } = {}) {
+  networkState = { isConnected } as NetInfoState;
+  if (hasEvent) act(() => void emitNetworkState());
   await advanceTime();
 }
 

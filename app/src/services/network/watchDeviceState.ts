@@ -15,9 +15,11 @@ export function watchDeviceState(): () => void {
   const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) =>
     connectivityStore.setState({ hasNetwork: isConnected !== false }),
   );
-  const appStateSubscription = AppState.addEventListener('change', (status) =>
-    focusManager.setFocused(status === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (status) => {
+    // iOS reports no network changes that happen while the app is in the background.
+    if (status === 'active') void NetInfo.refresh();
+    focusManager.setFocused(status === 'active');
+  });
 
   return () => {
     unsubscribeFromNetInfo();

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@poluchka/domain';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, type QueryCache } from '@tanstack/react-query';
 import { disableNetwork, doc, enableNetwork, type Firestore } from 'firebase/firestore';
 import { getUsers } from '../firebase/collections';
 import { subscribeToDocument, type Unsubscribe } from '../firebase/subscriptions';
@@ -12,7 +12,11 @@ export const RECONNECT_INTERVAL_MS = 15 * SECOND_MS;
  * Keeps `isServerReachable` current, from a listener on the user document. The session listens to
  * the same document, and the SDK shares one target between them, so this costs no read.
  */
-export function watchServerConnection(firestore: Firestore, userId: string): Unsubscribe {
+export function watchServerConnection(
+  firestore: Firestore,
+  userId: string,
+  queryCache: QueryCache,
+): Unsubscribe {
   const connectTimer = setTimeout(() => setServerReachable(false), CONNECT_TIMEOUT_MS);
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeFromDocument = subscribeToUser();
@@ -60,10 +64,16 @@ export function watchServerConnection(firestore: Firestore, userId: string): Uns
     if (isFocused) restartConnection();
   });
 
+  // A retry, a pull to refresh and a newly opened screen each start a fetch.
+  const unsubscribeFromCache = queryCache.subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'fetch') restartConnection();
+  });
+
   return () => {
     unsubscribeFromDocument();
     unsubscribeFromStore();
     unsubscribeFromFocus();
+    unsubscribeFromCache();
     clearTimeout(connectTimer);
     clearTimeout(reconnectTimer);
     setServerReachable(true);

@@ -1,5 +1,5 @@
 import type { User } from '@poluchka/domain';
-import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
+import { QueryClientProvider, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { onAuthStateChanged } from 'firebase/auth';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
@@ -27,12 +27,16 @@ function createSession(userId: string, user: User | null): Session {
 function UserSessionProvider({ userId, children }: UserProps): ReactNode {
   const { auth, firestore } = useAppDependencies().firebase;
   const signOut = useSignOut();
+  const queryCache = useQueryClient().getQueryCache();
   const isRestoring = useIsRestoring();
   const { data, error } = useUserDocument(userId);
   const user = data?.status === 'active' ? data : null;
   const isAccountDeleted = (data !== undefined && !user) || isPermissionDenied(error);
 
-  useEffect(() => watchServerConnection(firestore, userId), [firestore, userId]);
+  useEffect(
+    () => watchServerConnection(firestore, userId, queryCache),
+    [firestore, queryCache, userId],
+  );
   useEffect(
     () =>
       onAuthStateChanged(auth, (authUser) => {
