@@ -129,10 +129,19 @@ test.describe('a linked employee', () => {
     employee,
   }) => {
     await openFromMenu(page, 'Операции');
-    await expect.poll(() => readDeviceStorage(page)).toContain('pageParams');
+    await expect.poll(() => readDeviceStorage(page)).toContain('firstPage');
 
     await backend.updateRosterEntry(employee, { phone: createRandomPhone() });
-    await expect(page.getByRole('textbox', { name: 'ИНН или название' })).toBeVisible();
+    // When one commit changes the user and revokes another listener, the emulator omits the marker
+    // on which the SDK raises a snapshot. Any later write to the user sends that marker.
+    await expect
+      .poll(async () => {
+        await backend.firestore
+          .doc(`users/${employee.userId}`)
+          .update({ last_sign_in_at: new Date() });
+        return page.getByRole('textbox', { name: 'ИНН или название' }).isVisible();
+      })
+      .toBe(true);
     await expect(page.getByText('₽')).toHaveCount(0);
     await expect.poll(() => readDeviceStorage(page)).not.toContain(employee.employmentId);
     expect(await readDeviceStorage(page)).not.toContain(employee.fullName);

@@ -3,7 +3,7 @@ import type { FirebaseOptions } from 'firebase/app';
 
 export const APP_VERSION = Constants.expoConfig?.version ?? '';
 
-export interface AppConfig {
+interface AppConfig {
   firebaseOptions: FirebaseOptions;
   sentryDsn: string | undefined;
 }

@@ -2,7 +2,7 @@ import { INN_LENGTH, isValidInn, splitEmployerName } from '@poluchka/domain';
 
 const MIN_NAME_LENGTH = 2;
 
-export type EmployerQuery =
+type EmployerQuery =
   | { kind: 'empty' }
   | { kind: 'partialInn'; missingDigitCount: number }
   | { kind: 'invalidInn' }

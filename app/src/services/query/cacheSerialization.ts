@@ -1,4 +1,3 @@
-import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import superjson from 'superjson';
 import { ACCOUNT_KEY, SESSION_KEY } from './queryKeys';
@@ -21,19 +20,9 @@ function compareByPriority(left: PersistedQuery, right: PersistedQuery): number 
   );
 }
 
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
-}
-
-function keepFirstPage(data: unknown): unknown {
-  if (!isInfiniteData(data)) return data;
-  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-}
-
 function serializeQuery(query: PersistedQuery): string {
   const state: PersistedQuery['state'] = {
     ...query.state,
-    data: keepFirstPage(query.state.data),
     status: 'success',
     error: null,
     fetchFailureReason: null,

@@ -10,7 +10,7 @@ import {
 import { applyTimeout } from '../firebase/requestTimeout';
 import type { ServerObserver, Unsubscribe } from '../firebase/subscriptions';
 
-export type Subscribe<Value> = (observer: ServerObserver<Value>) => Unsubscribe;
+type Subscribe<Value> = (observer: ServerObserver<Value>) => Unsubscribe;
 
 /** The open subscription of each query. All observers of a query share it. */
 const subscriptions = new WeakMap<Pick<Query, 'queryHash'>, Unsubscribe>();

@@ -2,7 +2,7 @@ import type { User } from '@poluchka/domain';
 import { createContext, use } from 'react';
 
 /** `loading` means signed in with no user document yet. `linked` includes an ended employment. */
-export type SessionState = 'signedOut' | 'loading' | 'unmatched' | 'linked';
+type SessionState = 'signedOut' | 'loading' | 'unmatched' | 'linked';
 
 export interface Session {
   state: SessionState;
@@ -11,7 +11,7 @@ export interface Session {
   employmentId: string | null;
 }
 
-export const SIGNED_OUT_SESSION: Session = {
+const SIGNED_OUT_SESSION: Session = {
   state: 'signedOut',
   userId: null,
   user: null,
