@@ -1,3 +1,4 @@
+import type { Kopecks } from '@poluchka/domain';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 /** Without `employmentId`, a history screen shows the current employment. */
@@ -9,7 +10,7 @@ export type RootStackParamList = {
   EmployeeMatch: { inn: string; employerName: string };
   Home: undefined;
   Explainer: undefined;
-  Withdraw: undefined;
+  Withdraw: { amountKopecks: Kopecks } | undefined;
   WithdrawalResult: { withdrawalId: string };
   PayoutCards: undefined;
   AddCard: undefined;
