@@ -18,27 +18,24 @@ const ANIMATIONS: Record<AnimationName, { source: AnimationObject; icon: IconNam
   warning: { source: warningSource, icon: 'alert-circle', tone: 'warning' },
 };
 
-interface AnimationProps {
-  name: AnimationName;
-  size?: number;
-}
+const SIZE = 88;
 
 /** A decorative status animation. Under reduced motion it is a static icon. */
-export function Animation({ name, size = 120 }: AnimationProps): ReactElement {
+export function Animation({ name }: { name: AnimationName }): ReactElement {
   const isMotionReduced = useReducedMotion();
   const { source, icon, tone } = ANIMATIONS[name];
-  const dimensions = { width: size, height: size };
+  const dimensions = { width: SIZE, height: SIZE };
   return (
     <View
       aria-hidden
       style={[
         styles.circle,
         dimensions,
-        { borderRadius: size / 2, backgroundColor: tones[tone].tint },
+        { borderRadius: SIZE / 2, backgroundColor: tones[tone].tint },
       ]}
     >
       {isMotionReduced ? (
-        <Icon name={icon} size={Math.round(size * 0.8)} color={tones[tone].border} />
+        <Icon name={icon} size={Math.round(SIZE * 0.8)} color={tones[tone].border} />
       ) : (
         <LottieView
           key={name}

@@ -68,7 +68,6 @@ export interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Button({
@@ -79,7 +78,6 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   style,
-  testID,
 }: ButtonProps): ReactElement {
   const { labelColor, gradient, container } = getAppearance(variant, isDisabled);
   return (
@@ -89,7 +87,6 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[styles.button, container, style]}
-      testID={testID}
     >
       {gradient && (
         <LinearGradient colors={gradient} start={[0, 0]} end={[1, 0]} style={styles.gradient} />

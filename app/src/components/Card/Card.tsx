@@ -8,8 +8,6 @@ export interface CardProps {
   /** `tinted` is for summaries and results. */
   variant?: 'elevated' | 'tinted';
   onPress?: () => void;
-  /** The accessible name of a pressable card. Defaults to its text. */
-  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -17,13 +15,12 @@ export interface CardProps {
 export function Card({
   variant = 'elevated',
   onPress,
-  'aria-label': label,
   style,
   ...viewProps
 }: CardProps): ReactElement {
   const cardStyle = [styles.card, styles[variant], style];
   return onPress ? (
-    <Touchable {...viewProps} aria-label={label} onPress={() => onPress()} style={cardStyle} />
+    <Touchable {...viewProps} onPress={() => onPress()} style={cardStyle} />
   ) : (
     <View {...viewProps} style={cardStyle} />
   );

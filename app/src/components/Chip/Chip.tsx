@@ -10,8 +10,7 @@ interface ChipProps extends SelectableProps {
 }
 
 export function Chip({ label, icon, ...selectableProps }: ChipProps): ReactElement {
-  const enabledColor = selectableProps.isSelected ? 'primary' : 'text';
-  const color = selectableProps.isDisabled ? 'textSecondary' : enabledColor;
+  const color = selectableProps.isSelected ? 'primary' : 'text';
   return (
     <Selectable {...selectableProps}>
       {icon && <Icon name={icon} size={18} color={colors[color]} />}

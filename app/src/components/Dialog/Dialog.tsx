@@ -69,7 +69,7 @@ export function Dialog({
           contentContainerStyle={styles.content}
           tabIndex={0}
         >
-          {animation && <Animation name={animation} size={88} />}
+          {animation && <Animation name={animation} />}
           <AppText role="heading" variant="title" color="primary" align="center">
             {title}
           </AppText>

@@ -11,7 +11,6 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   isDisabled?: boolean;
-  testID?: string;
 }
 
 export function IconButton({
@@ -20,7 +19,6 @@ export function IconButton({
   onPress,
   color = 'primary',
   isDisabled = false,
-  testID,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
@@ -28,7 +26,6 @@ export function IconButton({
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.button}
-      testID={testID}
     >
       <Icon name={icon} size={24} color={isDisabled ? colors.outline : colors[color]} />
     </Touchable>

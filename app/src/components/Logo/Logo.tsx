@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { LOGO_PATHS, LOGO_VIEW_BOX } from './logoPaths';
 
 /** For a navy background. */
-export function Logo({ size = 72 }: { size?: number }): ReactElement {
+export function Logo({ size }: { size: number }): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={LOGO_VIEW_BOX}>

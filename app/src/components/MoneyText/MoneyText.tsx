@@ -8,31 +8,26 @@ interface MoneyTextProps extends Omit<FittedTextProps, 'children'> {
   amount: Kopecks;
   /** Adds `+` before a positive amount. */
   isSigned?: boolean;
-  /** Ignores the preference that hides amounts. */
-  isAlwaysVisible?: boolean;
 }
 
 /** A standalone amount that never wraps. Inside a sentence, use `useFormatters` instead. */
 export function MoneyText({
   amount,
   isSigned = false,
-  isAlwaysVisible = false,
   variant = 'bodyStrong',
   color = 'primary',
   ...textProps
 }: MoneyTextProps): ReactElement {
   const { t } = useTranslation();
-  const { areAmountsHidden, formatMoney, formatSignedMoney, formatVisibleMoney } = useFormatters();
-  const formatMaskedMoney = isSigned ? formatSignedMoney : formatMoney;
-  const isMasked = areAmountsHidden && !isAlwaysVisible;
+  const { areAmountsHidden, formatMoney, formatSignedMoney } = useFormatters();
   return (
     <FittedText
       variant={variant}
       color={color}
-      {...(isMasked && { role: 'img', 'aria-label': t('hiddenAmount') })}
+      {...(areAmountsHidden && { role: 'img', 'aria-label': t('hiddenAmount') })}
       {...textProps}
     >
-      {areAmountsHidden && isAlwaysVisible ? formatVisibleMoney(amount) : formatMaskedMoney(amount)}
+      {isSigned ? formatSignedMoney(amount) : formatMoney(amount)}
     </FittedText>
   );
 }

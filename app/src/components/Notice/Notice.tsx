@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, spacing, tones, type Tone } from '../../global/theme';
 import { AppText } from '../AppText/AppText';
@@ -23,7 +23,6 @@ interface NoticeProps {
   /** Makes the whole notice a button, marked with `actionIcon`. */
   onPress?: () => void;
   actionIcon?: IconName;
-  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -35,7 +34,6 @@ export function Notice({
   icon = DEFAULT_ICONS[tone],
   onPress,
   actionIcon = 'chevron-right',
-  children,
   style,
   testID,
 }: NoticeProps): ReactElement {
@@ -56,7 +54,6 @@ export function Notice({
         <AppText variant="label" style={{ color }}>
           {message}
         </AppText>
-        {children}
       </View>
     </>
   );

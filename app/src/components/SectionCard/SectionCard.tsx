@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, type CardProps } from '../Card/Card';
 import { SectionHeader, type SectionHeaderProps } from '../SectionHeader/SectionHeader';
 
-type SectionCardProps = SectionHeaderProps & Omit<CardProps, 'onPress' | 'aria-label'>;
+type SectionCardProps = SectionHeaderProps & Omit<CardProps, 'onPress'>;
 
 export function SectionCard({
   title,

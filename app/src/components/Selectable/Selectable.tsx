@@ -7,35 +7,25 @@ export interface SelectableProps {
   onPress: () => void;
   /** When defined, the role is `radio`; otherwise it is `button`. */
   isSelected?: boolean;
-  isDisabled?: boolean;
-  /** The accessible name. Defaults to the visible text. */
-  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 /** The outlined container that `Chip` and `Tile` share. */
 export function Selectable({
   onPress,
   isSelected,
-  isDisabled = false,
   style,
-  ...touchableProps
+  children,
 }: SelectableProps & { children: ReactNode }): ReactElement {
   return (
     <Touchable
-      {...touchableProps}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
-      style={[
-        styles.container,
-        isSelected && styles.selected,
-        isDisabled && styles.disabled,
-        style,
-      ]}
-    />
+      style={[styles.container, isSelected && styles.selected, style]}
+    >
+      {children}
+    </Touchable>
   );
 }
 
@@ -55,5 +45,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  disabled: { borderColor: colors.divider, backgroundColor: colors.background },
 });

@@ -1,7 +1,7 @@
 import type { Kopecks } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../global/theme';
+import { spacing } from '../../global/theme';
 import { AppText } from '../AppText/AppText';
 import { Card } from '../Card/Card';
 import { FittedText } from '../FittedText/FittedText';
@@ -14,8 +14,6 @@ interface StatisticCardProps {
   value: Kopecks | string;
   caption?: string;
   icon?: IconName;
-  tone?: Tone;
-  onPress?: () => void;
   testID?: string;
 }
 
@@ -25,14 +23,12 @@ export function StatisticCard({
   value,
   caption,
   icon,
-  tone,
-  onPress,
   testID,
 }: StatisticCardProps): ReactElement {
   return (
-    <Card onPress={onPress} style={styles.card} testID={testID}>
-      {icon && <IconBadge icon={icon} tone={tone} size={32} />}
-      <View accessible={!onPress} style={styles.text}>
+    <Card style={styles.card} testID={testID}>
+      {icon && <IconBadge icon={icon} size={32} />}
+      <View accessible style={styles.text}>
         {typeof value === 'number' ? (
           <MoneyText amount={value} variant="section" />
         ) : (

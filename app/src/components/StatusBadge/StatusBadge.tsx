@@ -6,20 +6,14 @@ import { Icon, type IconName } from '../Icon/Icon';
 
 interface StatusBadgeProps {
   label: string;
-  tone?: Tone;
+  tone: Tone;
   icon?: IconName;
-  testID?: string;
 }
 
-export function StatusBadge({
-  label,
-  tone = 'info',
-  icon,
-  testID,
-}: StatusBadgeProps): ReactElement {
+export function StatusBadge({ label, tone, icon }: StatusBadgeProps): ReactElement {
   const { text, tint, border } = tones[tone];
   return (
-    <View style={styles.container} testID={testID}>
+    <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: tint, borderColor: border }]}>
         {icon && <Icon name={icon} size={14} color={text} />}
         <AppText variant="captionStrong" style={[styles.label, { color: text }]}>

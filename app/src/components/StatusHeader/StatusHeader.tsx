@@ -24,7 +24,7 @@ export function StatusHeader({
   useAnnouncement(title);
   return (
     <View style={styles.header} testID="status-header">
-      <Animation name={animation} size={88} />
+      <Animation name={animation} />
       <AppText role="heading" variant="title" color="primary" align="center" style={styles.title}>
         {title}
       </AppText>

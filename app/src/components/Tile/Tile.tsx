@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../global/theme';
+import { spacing } from '../../global/theme';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Selectable, type SelectableProps } from '../Selectable/Selectable';
 
-interface TileProps extends SelectableProps {
+interface TileProps extends Omit<SelectableProps, 'style'> {
   label: string;
   caption?: string;
   icon?: IconName;
@@ -17,15 +17,13 @@ export function Tile({
   caption,
   icon,
   trailing,
-  style,
   ...selectableProps
 }: TileProps): ReactElement {
-  const color = selectableProps.isDisabled ? 'textSecondary' : 'primary';
   return (
-    <Selectable {...selectableProps} style={[styles.tile, style]}>
-      {icon && <Icon name={icon} color={colors[color]} />}
+    <Selectable {...selectableProps} style={styles.tile}>
+      {icon && <Icon name={icon} />}
       <View style={styles.text}>
-        <AppText variant="labelStrong" color={color}>
+        <AppText variant="labelStrong" color="primary">
           {label}
         </AppText>
         {caption ? (

@@ -2,28 +2,18 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
-import { shadows, sizes, spacing, tones, type Tone } from '../../global/theme';
+import { shadows, sizes, spacing, tones } from '../../global/theme';
 import { Notice } from '../Notice/Notice';
 
 const TOAST_CONFIG: ToastConfig = {
-  notice: ({ text1, props }) => {
-    if (!text1) return null;
-    const tone: Tone = props.tone;
-    return (
-      <Notice
-        tone={tone}
-        message={text1}
-        style={[styles.toast, { borderColor: tones[tone].border }]}
-        testID="toast"
-      />
-    );
-  },
+  notice: ({ text1 = '' }) => (
+    <Notice tone="success" message={text1} style={styles.toast} testID="toast" />
+  ),
 };
 
-export function showToast(message: string, tone: Tone = 'success'): void {
-  ToastMessage.show({ type: 'notice', text1: message, props: { tone } });
-  // `Notice` announces the `danger` tone itself.
-  if (tone !== 'danger') AccessibilityInfo.announceForAccessibility(message);
+export function showToast(message: string): void {
+  ToastMessage.show({ type: 'notice', text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** The host for `showToast`. It is mounted once, after the navigator. */
@@ -35,5 +25,10 @@ export function Toast(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '90%', borderWidth: StyleSheet.hairlineWidth, ...shadows.dialog },
+  toast: {
+    width: '90%',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: tones.success.border,
+    ...shadows.dialog,
+  },
 });
