@@ -12,8 +12,12 @@ import { createFormatters } from '../../app/src/global/i18n/formatters';
 import { buildInStagingProject } from '../../dev/seed/stagingProject';
 import { updateEmployer } from '../../functions/src/employers/updateEmployer';
 import type { TestBackend } from '../support/testBackend';
+import { configureDaytimeEmployer } from './support/daytimeEmployer';
 import { auditScreen, expect, test } from './support/fixtures';
+import { expectSinglePayout } from './support/payouts';
 import { getVisibleElement, getWithdrawButton, openExplainer } from './support/withdrawScreen';
+
+configureDaytimeEmployer();
 
 /** Two months ago, the employee earned 10,000 ₽ and took 5,000 ₽ of it. No settlement followed. */
 function createEmployeeWithDebt(backend: TestBackend) {
@@ -27,7 +31,7 @@ function createEmployeeWithDebt(backend: TestBackend) {
   });
 }
 
-function createSettlementRow(period: PayPeriod, withheldRubles: number) {
+function createSettlementRow(period: Pick<PayPeriod, 'payDate' | 'end'>, withheldRubles: number) {
   return {
     pay_date: period.payDate,
     period_end: period.end,
@@ -65,11 +69,11 @@ test.describe('in English at 320 points', () => {
 
     await openExplainer(page);
     await expect(page.getByTestId(/^formula-/)).toHaveText([
-      /5 days.*\D10,000\.00\s₽$/,
-      /\D50%$/,
-      /\D5,000\.00\s₽$/,
-      /[a-z]0\.00\s₽$/,
-      /Available now5,000\.00\s₽$/,
+      /Earned this period10,000\.00\s₽5 days worked since \d+\s\w+, after\stax$/,
+      /Employer’s limit×\s50%$/,
+      /Limit in rubles5,000\.00\s₽$/,
+      /Already withdrawn0\.00\s₽Withdrawals and fees/,
+      /^Available now5,000\.00\s₽$/,
     ]);
     await auditScreen(page);
   });
@@ -116,7 +120,7 @@ test('pending net and an overdue settlement are explained, and so is the refund 
   // With the explainer open, each notice is in the page twice: there and on Home.
   await openExplainer(page);
   const overdueText = `сколько удержал из зарплаты ${createFormatters('ru').formatDate(period.payDate)}`;
-  const pendingText = /10\s000,00\s₽ выплатит работодатель.*до удержания 5\s000,00\s₽/;
+  const pendingText = /10\s000,00\s₽ уже в расчёте.*удержит из неё 5\s000,00\s₽/;
   await expect(page.getByTestId('restriction-notice')).toContainText([overdueText, overdueText]);
   await expect(page.getByTestId('pending-net-notice')).toContainText([pendingText, pendingText]);
 
@@ -147,7 +151,7 @@ test('two settlements that withhold 2,000 each of 5,000 leave a carry-over of 1,
   await expect(getVisibleElement(page, 'carry-over-notice')).toBeVisible();
   await backend.importRecentAccruals(employee);
   await expect(page.getByTestId('formula-available')).toContainText('4 000,00 ₽');
-  await expect(page.getByTestId('formula-withdrawn')).toContainText('1 000,00 ₽');
+  await expect(page.getByTestId('formula-withdrawn')).toContainText('−1 000,00 ₽');
 });
 
 test('a dismissed employee sees the remaining debt and can look for a new employer', async ({
@@ -161,10 +165,37 @@ test('a dismissed employee sees the remaining debt and can look for a new employ
   await signIn(employee.phone);
 
   await expect(page.getByText('1 100,00 ₽ удержат при окончательном расчёте')).toBeVisible();
-  await expect(getWithdrawButton(page)).toBeDisabled();
+  await expect(page.getByTestId('available-amount')).toHaveText('0,00 ₽');
+  await expect(getWithdrawButton(page)).toBeHidden();
   await expect(page.getByTestId('pay-date-forecast')).toBeHidden();
+
+  await openExplainer(page);
+  await expect(getVisibleElement(page, 'restriction-notice')).toContainText('1 100,00 ₽ удержат');
+  await expect(page.getByTestId('formula-available')).toHaveCount(0);
+  await page.getByRole('button', { name: 'Назад' }).click();
   await page.getByRole('button', { name: 'Найти нового работодателя' }).click();
   await expect(page.getByRole('textbox', { name: 'ИНН или название' })).toBeVisible();
+});
+
+test('a debt that the final settlement leaves is shown as owed, not as about to be withheld', async ({
+  page,
+  backend,
+  employer,
+  employee,
+  signIn,
+}) => {
+  await backend.payWithdrawal(employee, 4_900_00);
+  await expectSinglePayout(backend, employee, 4_900_00);
+  await backend.updateRosterEntry(employee, { status: 'ended' });
+  const today = backend.getToday(employer);
+  await backend.importSettlements(employee, [
+    createSettlementRow({ payDate: today, end: today }, 2_000),
+  ]);
+  await signIn(employee.phone);
+
+  await expect(page.getByTestId('restriction-notice')).toContainText(
+    'После окончательного расчёта за вами осталось 3 000,00 ₽',
+  );
 });
 
 for (const { locale, hide, show, showAll } of [

@@ -9,7 +9,8 @@ const TEXTS = [
     open: 'Настроить личный лимит',
     off: 'Выключен',
     save: 'Сохранить',
-    explanation: 'Ваш личный лимит30%Работодатель разрешает 50%',
+    explanation: 'Ваш личный лимит× 30%Работодатель разрешает 50%',
+    belowMinimum: 'действует ваш личный лимит 1%',
     pendingRaise: 'Лимит повысится до 50%',
     cancelRaise: 'Отменить повышение',
   },
@@ -18,7 +19,8 @@ const TEXTS = [
     open: 'Set a personal limit',
     off: 'Off',
     save: 'Save',
-    explanation: 'Your personal limit30%Your employer allows 50%',
+    explanation: 'Your personal limit× 30%Your employer allows 50%',
+    belowMinimum: 'Your personal limit of 1% applies',
     pendingRaise: 'The limit will go up to 50%',
     cancelRaise: 'Cancel the raise',
   },
@@ -64,6 +66,10 @@ for (const texts of TEXTS) {
         .update('personal_limit.pending_raise.effective_at', addDuration(new Date(), -HOUR_MS));
       await expect(availableAmount).toHaveText(/^5.000.00/);
       await expect(raiseNotice).toBeHidden();
+
+      await page.getByRole('slider').click({ position: { x: 1, y: 22 } });
+      await page.getByRole('button', { name: texts.save }).click();
+      await expect(page.getByTestId('home-screen')).toContainText(texts.belowMinimum);
     });
   });
 }

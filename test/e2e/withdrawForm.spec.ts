@@ -1,6 +1,7 @@
 import { addCalendarDays, getPayPeriod } from '@poluchka/domain';
 import { createFormatters } from '../../app/src/global/i18n/formatters';
 import { getEmployments } from '../../functions/src/platform/collections';
+import { configureDaytimeEmployer } from './support/daytimeEmployer';
 import { auditScreen, expect, test } from './support/fixtures';
 import { expectSinglePayout, listWithdrawals } from './support/payouts';
 import {
@@ -10,9 +11,12 @@ import {
   getWithdrawButton,
 } from './support/withdrawScreen';
 
+configureDaytimeEmployer();
+
 const TEXTS = {
   ru: {
-    amount: '1250,50',
+    amount: '1 250,50',
+    confirmCaption: 'На карту •• 4242 · комиссия 100,00 ₽ (8%)',
     feePercentage: '8% от суммы',
     monthFees: 'в этом месяце: 100,00 ₽',
     paid: 'Деньги отправлены',
@@ -21,7 +25,8 @@ const TEXTS = {
     splitChanges: ['придёт около 3 000 ₽ вместо 6 000 ₽', 'придёт около 2 900 ₽ вместо 4 000 ₽'],
   },
   en: {
-    amount: '1250.50',
+    amount: '1 250.50',
+    confirmCaption: 'To card •• 4242 · fee 100.00 ₽ (8%)',
     feePercentage: '8% of the amount',
     monthFees: 'this month: 100.00 ₽',
     paid: 'Money sent',
@@ -51,11 +56,11 @@ test('the slider, the presets and the field stay in step, and a drag sends no re
   await field.fill('2 000,5');
   await expect(slider).toHaveAttribute('aria-valuenow', '200050');
   await slider.press('ArrowRight');
-  await expect(field).toHaveValue('2050');
+  await expect(field).toHaveValue('2 050');
   await page.getByRole('radio', { name: '3 000 ₽' }).click();
   await expect(slider).toHaveAttribute('aria-valuenow', '300000');
   await slider.click();
-  await expect(field).toHaveValue('2700');
+  await expect(field).toHaveValue('2 700');
 
   // The open listeners poll with GET; every new read, write or call is a POST.
   const postedUrls: string[] = [];
@@ -63,7 +68,8 @@ test('the slider, the presets and the field stay in step, and a drag sends no re
   const { x, y, width, height } = (await slider.boundingBox())!;
   await page.mouse.down();
   await page.mouse.move(x + width, y + height / 2, { steps: 10 });
-  await expect(field).toHaveValue('4900');
+  await expect(field).toHaveValue('4 900');
+  await expect(page.getByTestId('confirm-caption')).toContainText('100,00 ₽ (2,04%)');
   await expect(page.getByTestId('cost-total')).toContainText('5 000,00 ₽');
   const maximumForecast = await page.getByTestId('forecast-change').textContent();
   await page.mouse.move(x, y + height / 2, { steps: 10 });
@@ -71,6 +77,45 @@ test('the slider, the presets and the field stay in step, and a drag sends no re
   await expect(field).toHaveValue('500');
   await expect(page.getByTestId('forecast-change')).not.toHaveText(maximumForecast!);
   expect(postedUrls).toEqual([]);
+});
+
+test('the amount field accepts each usual notation, and names the fault of any other text', async ({
+  page,
+  backend,
+  employee,
+  signIn,
+}) => {
+  await signIn(employee.phone);
+  await getWithdrawButton(page).click();
+  const field = getAmountField(page);
+
+  for (const [text, expectedAmount] of Object.entries({
+    '4900': '4 900,00 ₽',
+    '3 900,5': '3 900,50 ₽',
+    '2900.50': '2 900,50 ₽',
+  })) {
+    await field.clear();
+    await field.pressSequentially(text);
+    await expect(page.getByTestId('cost-amount')).toHaveText(`На карту${expectedAmount}`);
+  }
+  await field.fill('9 000');
+  await field.press('Backspace');
+  await expect(page.getByTestId('cost-amount')).toHaveText('На карту900,00 ₽');
+
+  for (const [text, expectedError] of Object.entries({
+    '499,99': 'Минимальная сумма — 500,00 ₽',
+    '1,500': 'Не отделяйте тысячи',
+    '-1000': 'Минимальная сумма — 500,00 ₽',
+    '1000,555': 'не больше двух цифр',
+    '1e3': 'Введите сумму цифрами',
+    '999999999': 'превышает доступную',
+  })) {
+    await field.fill(text);
+    await field.blur();
+    await expect(page.getByRole('alert')).toContainText(expectedError);
+    await expect(getConfirmButton(page)).toBeDisabled();
+  }
+  expect(await listWithdrawals(backend, employee)).toEqual([]);
 });
 
 test('Withdraw says what is missing when the available amount covers the minimum but not the fee', async ({
@@ -107,6 +152,7 @@ for (const language of ['ru', 'en'] as const) {
       await expect(getAmountField(page)).toHaveValue(texts.amount);
       await expect(page.getByTestId('cost-fee')).toContainText(texts.feePercentage);
       await expect(page.getByTestId('withdrawal-cost')).toContainText(texts.monthFees);
+      await expect(page.getByText(texts.confirmCaption)).toBeInViewport({ ratio: 1 });
       await auditScreen(page);
       await getConfirmButton(page).click();
 

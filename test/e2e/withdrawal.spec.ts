@@ -108,6 +108,7 @@ test.describe('in English', () => {
     await auditScreen(page);
 
     await page.getByRole('button', { name: 'Try again' }).click();
+    await expect(getAmountField(page)).toHaveValue('2 000');
     await page.getByRole('radio', { name: 'All', exact: true }).click();
     await page.getByRole('radio', { name: '7777' }).click();
     await getConfirmButton(page).click();

@@ -1,4 +1,4 @@
-import { findAccountRefusal, findOverdueSettlement } from '@poluchka/domain';
+import { findAccountRefusal, findOverdueSettlement, isFinallyClosed } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../global/i18n/useFormatters';
@@ -16,9 +16,11 @@ export function RestrictionNotice({ account }: { account: Account }): ReactEleme
   function getText(): { title: string; message: string } | null {
     if (employment.status === 'ended') {
       const debt = employment.debt_kopecks;
+      const isSettled = isFinallyClosed(employment) && employment.pending_settlements.length === 0;
+      const debtKey = isSettled ? 'ended.withDebtAfterSettlement' : 'ended.withDebt';
       return {
         title: t('ended.title'),
-        message: debt > 0 ? t('ended.withDebt', { amount: formatMoney(debt) }) : t('ended.message'),
+        message: debt > 0 ? t(debtKey, { amount: formatMoney(debt) }) : t('ended.message'),
       };
     }
     if (refusal === 'employment_inactive') {

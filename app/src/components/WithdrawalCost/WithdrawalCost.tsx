@@ -1,5 +1,5 @@
 import { addKopecks, calculateFeePercentage, type Kopecks } from '@poluchka/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../global/i18n/useFormatters';
 import { Card } from '../Card/Card';
@@ -14,24 +14,26 @@ interface WithdrawalCostProps {
   feeKopecks: Kopecks;
   /** Ignores the preference that hides amounts. */
   isAlwaysVisible?: boolean;
-  children?: ReactNode;
+  /** A second caption line of the fee. */
+  feeNote?: string;
 }
 
 export function WithdrawalCost({
   amountKopecks,
   feeKopecks,
   isAlwaysVisible = false,
-  children,
+  feeNote,
 }: WithdrawalCostProps): ReactElement {
   const { t } = useTranslation('withdraw', { keyPrefix: 'cost' });
-  const { language, formatMoney, formatVisibleMoney } = useFormatters();
+  const { formatMoney, formatPercentage, formatVisibleMoney } = useFormatters();
   const formatValue = isAlwaysVisible ? formatVisibleMoney : formatMoney;
   const hasAmount = amountKopecks !== null;
-
-  function describeFeePercentage(amount: Kopecks): string {
-    const percent = String(calculateFeePercentage(feeKopecks, amount));
-    return t('feePercentage', { percent: language === 'ru' ? percent.replace('.', ',') : percent });
-  }
+  const feeShare =
+    hasAmount &&
+    feeKopecks > 0 &&
+    t('feePercentage', {
+      percent: formatPercentage(calculateFeePercentage(feeKopecks, amountKopecks)),
+    });
 
   return (
     <Card variant="tinted" testID="withdrawal-cost">
@@ -42,18 +44,17 @@ export function WithdrawalCost({
       />
       <DetailRow
         label={t('fee')}
-        caption={hasAmount && feeKopecks > 0 ? describeFeePercentage(amountKopecks) : undefined}
+        caption={[feeShare, feeNote].filter(Boolean).join('\n')}
         value={formatValue(feeKopecks)}
         testID="cost-fee"
       />
-      <Divider />
+      <Divider isOnTint />
       <DetailRow
         isEmphasized
         label={t('total')}
         value={hasAmount ? formatValue(addKopecks(amountKopecks, feeKopecks)) : NO_VALUE}
         testID="cost-total"
       />
-      {children}
     </Card>
   );
 }

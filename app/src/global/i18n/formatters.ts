@@ -44,6 +44,8 @@ export interface Formatters {
   formatSignedMoney: (amount: Kopecks) => string;
   /** Never masked: for an amount that the user is entering or confirming. */
   formatVisibleMoney: (amount: Kopecks) => string;
+  /** `2,04%`. */
+  formatPercentage: (percent: number) => string;
   /** `25 января` by default; `25 янв.`, `25 января 2027`, `25 января, понедельник`, `25.01.2027`. */
   formatDate: (date: CalendarDate, style?: DateStyle) => string;
   /** `Январь 2027` by default; `Январь`, `Янв`. */
@@ -117,6 +119,7 @@ export function createFormatters(language: Language, areAmountsHidden = false): 
     formatMoney: (amount) => formatMaskedMoney(amount, ''),
     formatSignedMoney: (amount) => formatMaskedMoney(amount, '+'),
     formatVisibleMoney: (amount) => formatMoney(amount, language),
+    formatPercentage: (percent) => `${percent}%`.replace('.', language === 'ru' ? ',' : '.'),
     formatDate,
     formatMonth,
     formatDateRange,

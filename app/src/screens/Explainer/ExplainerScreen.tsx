@@ -15,28 +15,31 @@ export function ExplainerScreen({ navigation }: ScreenProps<'Explainer'>): React
   const { t } = useTranslation('explainer');
   return (
     <AccountScreen skeleton={<SkeletonList rowCount={2} rowHeight={240} />}>
-      {(account) => (
-        <>
-          <RestrictionNotice account={account} />
-          <Reveal>
-            <FormulaCard account={account} />
-          </Reveal>
-          <BalanceNotices account={account} />
-          {account.employment.status !== 'ended' && (
-            <>
-              <Reveal index={1}>
-                <TermsCard employer={account.employer} />
-              </Reveal>
-              <Button
-                variant="outlined"
-                icon={ROUTE_ICONS.PersonalLimit}
-                label={t('openPersonalLimit')}
-                onPress={() => navigation.navigate('PersonalLimit')}
-              />
-            </>
-          )}
-        </>
-      )}
+      {(account) =>
+        account.employment.status === 'ended' ? (
+          <>
+            <RestrictionNotice account={account} />
+            <BalanceNotices account={account} />
+          </>
+        ) : (
+          <>
+            <RestrictionNotice account={account} />
+            <Reveal>
+              <FormulaCard account={account} />
+            </Reveal>
+            <BalanceNotices account={account} />
+            <Reveal index={1}>
+              <TermsCard employer={account.employer} />
+            </Reveal>
+            <Button
+              variant="outlined"
+              icon={ROUTE_ICONS.PersonalLimit}
+              label={t('openPersonalLimit')}
+              onPress={() => navigation.navigate('PersonalLimit')}
+            />
+          </>
+        )
+      }
     </AccountScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { subtractKopecks } from '@poluchka/domain';
+import { subtractKopecks, ZERO_KOPECKS } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +13,7 @@ import { radii, spacing } from '../../global/theme';
 import type { Account } from '../../services/account/useAccount';
 
 export function FormulaCard({ account }: { account: Account }): ReactElement {
-  const { t } = useTranslation(['explainer', 'common', 'home']);
+  const { t } = useTranslation(['explainer', 'home']);
   const { formatDate, formatMoney } = useFormatters();
   const { balance, employer, employment, limitPct } = account;
   const hasPersonalLimit = limitPct < employer.withdraw_limit_pct;
@@ -25,43 +25,43 @@ export function FormulaCard({ account }: { account: Account }): ReactElement {
         icon="briefcase-outline"
         label={t('home:statistics.earned')}
         caption={t('earnedCaption', {
-          days: t('common:days', { count: balance.workedDayCount }),
+          count: balance.workedDayCount,
           date: formatDate(employment.period_start),
         })}
         value={balance.periodNetKopecks}
         testID="formula-earned"
       />
       <DetailRow
-        icon="close"
+        icon="percent-outline"
         label={t(hasPersonalLimit ? 'personalLimit' : 'employerLimit')}
         caption={
           hasPersonalLimit
             ? t('personalLimitCaption', { percent: String(employer.withdraw_limit_pct) })
             : undefined
         }
-        value={`${limitPct}%`}
+        value={`×\u00A0${limitPct}%`}
         testID="formula-percentage"
       />
       <Divider />
       <DetailRow
-        icon="equal"
+        icon="wallet-outline"
         label={t('limit')}
         value={balance.limitKopecks}
         testID="formula-limit"
       />
       <DetailRow
-        icon="minus"
+        icon="credit-card-check-outline"
         label={t('withdrawn')}
         caption={t('withdrawnCaption')}
-        value={balance.unassignedDebtKopecks}
+        value={subtractKopecks(ZERO_KOPECKS, balance.unassignedDebtKopecks)}
         testID="formula-withdrawn"
       />
       {balance.inFlightKopecks > 0 && (
         <DetailRow
-          icon="minus"
+          icon="progress-clock"
           label={t('inFlight')}
           caption={t('inFlightCaption')}
-          value={balance.inFlightKopecks}
+          value={subtractKopecks(ZERO_KOPECKS, balance.inFlightKopecks)}
           testID="formula-in-flight"
         />
       )}

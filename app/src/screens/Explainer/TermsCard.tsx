@@ -26,6 +26,7 @@ export function TermsCard({ employer }: { employer: Employer }): ReactElement {
       <DetailRow
         icon="calendar-check-outline"
         label={t('payDays')}
+        caption={t('payDaysCaption')}
         value={t('payDaysValue', {
           firstPayDay: String(firstPayDay),
           secondPayDay: String(secondPayDay),

@@ -1,3 +1,4 @@
+import { ZERO_KOPECKS } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,8 @@ export function BalanceHero(props: WithdrawActionProps): ReactElement {
   const { account, navigation } = props;
   const { t } = useTranslation('home');
   const { areAmountsHidden } = usePreferences();
+  // The ledger keeps the days of an ended employment open until its final closure.
+  const isEnded = account.employment.status === 'ended';
   return (
     <Hero
       overlap={
@@ -44,7 +47,7 @@ export function BalanceHero(props: WithdrawActionProps): ReactElement {
           </View>
         </View>
         <MoneyText
-          amount={account.balance.availableKopecks}
+          amount={isEnded ? ZERO_KOPECKS : account.balance.availableKopecks}
           variant="display"
           color="onPrimary"
           testID="available-amount"
@@ -58,5 +61,5 @@ export function BalanceHero(props: WithdrawActionProps): ReactElement {
 const styles = StyleSheet.create({
   labelRow: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm },
   label: { flexShrink: 1 },
-  visibilityToggle: { marginLeft: 'auto', marginRight: -spacing.md },
+  visibilityToggle: { marginLeft: 'auto', marginRight: -spacing.sm },
 });

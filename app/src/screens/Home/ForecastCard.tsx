@@ -1,7 +1,6 @@
 import { forecastPayDates, type PayDateForecast } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { DetailRow } from '../../components/DetailRow/DetailRow';
 import { Divider } from '../../components/Divider/Divider';
@@ -36,14 +35,13 @@ export function ForecastCard({ account }: { account: Account }): ReactElement | 
     <Reveal index={1}>
       <SectionCard title={t('title')} testID="pay-date-forecast">
         {payDates.map((forecast) => (
-          <View key={forecast.periodEnd} style={styles.payDate}>
-            <DetailRow
-              isEmphasized
-              label={formatDate(forecast.payDate)}
-              value={t('estimate', { amount: omitKopecks(formatMoney(forecast.payoutKopecks)) })}
-            />
-            <AppText variant="caption">{describeForecast(forecast)}</AppText>
-          </View>
+          <DetailRow
+            key={forecast.periodEnd}
+            isEmphasized
+            label={formatDate(forecast.payDate)}
+            value={t('estimate', { amount: omitKopecks(formatMoney(forecast.payoutKopecks)) })}
+            caption={describeForecast(forecast)}
+          />
         ))}
         <Divider />
         <AppText variant="caption" color="textSecondary">
@@ -53,5 +51,3 @@ export function ForecastCard({ account }: { account: Account }): ReactElement | 
     </Reveal>
   );
 }
-
-const styles = StyleSheet.create({ payDate: { gap: 2 } });

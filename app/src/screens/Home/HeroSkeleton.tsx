@@ -9,8 +9,8 @@ import { radii, sizes, spacing } from '../../global/theme';
 export function HeroSkeleton(): ReactElement {
   const statistic = (
     <Card>
-      <Skeleton height={32} width={32} radius={radii.control} />
-      <Skeleton height={44} radius={radii.inset} />
+      <Skeleton height={20} width="75%" radius={radii.inset} />
+      <Skeleton height={24} radius={radii.inset} />
     </Card>
   );
   return (
@@ -19,12 +19,14 @@ export function HeroSkeleton(): ReactElement {
         <Grid>
           {statistic}
           {statistic}
+          {statistic}
+          {statistic}
         </Grid>
       }
     >
       <View style={styles.content}>
         <Skeleton height={20} width="45%" radius={radii.inset} isOnPrimary />
-        <Skeleton height={44} width="70%" radius={radii.inset} isOnPrimary />
+        <Skeleton height={40} width="70%" radius={radii.inset} isOnPrimary />
         <Skeleton height={sizes.button} radius={radii.control} isOnPrimary />
       </View>
     </Hero>

@@ -38,7 +38,9 @@ export function WithdrawAction({
     if (refusal === null) return isOffline ? t('offline') : null;
     if (refusal !== 'below_minimum') return null;
     if (reported_through === null) return t('noAccruals');
-    return t('belowMinimum', {
+    const hasPersonalLimit = account.limitPct < account.employer.withdraw_limit_pct;
+    return t(hasPersonalLimit ? 'belowMinimumWithLimit' : 'belowMinimum', {
+      percent: String(account.limitPct),
       amount: formatVisibleMoney(getAmountOptions(account).minimumKopecks),
     });
   }
@@ -50,12 +52,14 @@ export function WithdrawAction({
   const caption = getCaption();
   return (
     <View style={styles.container}>
-      <Button
-        variant="accent"
-        label={t('withdraw')}
-        isDisabled={isOffline || refusal !== null}
-        onPress={() => navigation.navigate('Withdraw')}
-      />
+      {status !== 'ended' && (
+        <Button
+          variant="accent"
+          label={t('withdraw')}
+          isDisabled={isOffline || refusal !== null}
+          onPress={() => navigation.navigate('Withdraw')}
+        />
+      )}
       {caption !== null && (
         <AppText variant="label" color="onPrimarySecondary" align="center">
           {caption}
@@ -67,7 +71,7 @@ export function WithdrawAction({
       {!isSubmissionInFlight && <SubmissionNotice onOpenResult={openResult} />}
       {status === 'ended' && (
         <Button
-          variant="outlined"
+          variant="accent"
           label={t('ended.linkEmployer')}
           onPress={() => navigation.navigate('EmployerCheck')}
         />

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { Dialog } from '../../components/Dialog/Dialog';
-import { Divider } from '../../components/Divider/Divider';
 import { ErrorNotice } from '../../components/ErrorNotice/ErrorNotice';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { StatusBadge } from '../../components/StatusBadge/StatusBadge';
 import { getDeviceDate } from '../../global/i18n/formatters';
 import { useFormatters } from '../../global/i18n/useFormatters';
-import { sizes, spacing } from '../../global/theme';
+import { spacing } from '../../global/theme';
 import { deleteCard, setDefaultCard, type SavedCard } from '../../services/cards/cardWrites';
 import { useCardMutation } from '../../services/cards/useCards';
 import { useConnectivity } from '../../services/network/useConnectivity';
@@ -52,31 +51,29 @@ export function SavedCardRow({
         tone={holdText ? 'warning' : 'info'}
         title={title}
         subtitle={holdText ?? t('addedOn', { date: formatDate(getDeviceDate(created_at), 'long') })}
-        style={styles.card}
-        testID={`card-${last4}`}
-      >
-        <Divider />
-        <View style={styles.actions}>
-          {card.is_default ? (
-            <StatusBadge tone="success" icon="check" label={t('default')} />
-          ) : (
-            <Button
-              variant="text"
-              label={t('makeDefault')}
-              isDisabled={isOffline}
-              isLoading={defaultMutation.isPending}
-              onPress={() => defaultMutation.mutate(id)}
-              style={styles.defaultButton}
-            />
-          )}
+        trailing={
           <IconButton
             icon="trash-can-outline"
-            color="danger"
+            color="textSecondary"
             label={t('deletion.label', { last4 })}
             isDisabled={isOffline}
             onPress={openDialog}
           />
-        </View>
+        }
+        style={styles.card}
+        testID={`card-${last4}`}
+      >
+        {card.is_default ? (
+          <StatusBadge tone="success" icon="check" label={t('default')} />
+        ) : (
+          <Button
+            variant="outlined"
+            label={t('makeDefault')}
+            isDisabled={isOffline}
+            isLoading={defaultMutation.isPending}
+            onPress={() => defaultMutation.mutate(id)}
+          />
+        )}
         <ErrorNotice error={defaultMutation.error} />
       </ListCard>
       <Dialog
@@ -98,8 +95,4 @@ export function SavedCardRow({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.sm },
-  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  defaultButton: { flexShrink: 1, minHeight: sizes.touchTarget, paddingHorizontal: 0 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -38,7 +38,7 @@ export function PercentageCard({
           {selectedPct}%
         </AppText>
         <AppText variant="label" color="textSecondary" align="center">
-          {t(selectedPct < employerPct ? 'valueCaption' : 'offCaption')}
+          {t('valueCaption')}
         </AppText>
       </View>
       <Slider

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { ErrorNotice } from '../../components/ErrorNotice/ErrorNotice';
 import { Notice } from '../../components/Notice/Notice';
+import { useAnnouncement } from '../../components/Notice/useAnnouncement';
 import { OfflineNotice } from '../../components/OfflineNotice/OfflineNotice';
 import { Screen } from '../../components/Screen/Screen';
 import { showToast } from '../../components/Toast/Toast';
@@ -31,6 +32,10 @@ export function PersonalLimitForm({ account }: { account: Account }): ReactEleme
   const selectedPct = Math.min(editedPct ?? savedPct, employerPct);
   const requestedPct = selectedPct < employerPct ? selectedPct : null;
   const isChanged = selectedPct !== savedPct;
+  const raiseTitle = pendingRaise
+    ? t('pendingRaise.title', { percent: String(savedPct) })
+    : undefined;
+  useAnnouncement(raiseTitle);
 
   function getCaption(): string {
     if (isOffline) return t('captions.offline');
@@ -41,9 +46,14 @@ export function PersonalLimitForm({ account }: { account: Account }): ReactEleme
 
   function saveLimit(limitPct: number | null): void {
     setEditedPct(limitPct ?? employerPct);
+    // A toast would cover the notice that confirms a scheduled raise.
     mutation.mutate(
       { limitPct },
-      { onSuccess: ({ effectiveAt }) => showToast(t(effectiveAt ? 'scheduled' : 'saved')) },
+      {
+        onSuccess({ effectiveAt }) {
+          if (!effectiveAt) showToast(t('saved'));
+        },
+      },
     );
   }
 
@@ -70,7 +80,7 @@ export function PersonalLimitForm({ account }: { account: Account }): ReactEleme
         <>
           <Notice
             tone="processing"
-            title={t('pendingRaise.title', { percent: String(savedPct) })}
+            title={raiseTitle}
             message={t('pendingRaise.message', {
               time: formatInstant(pendingRaise.effective_at),
               percent: String(account.limitPct),

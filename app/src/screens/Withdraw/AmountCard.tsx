@@ -1,4 +1,4 @@
-import { formatAmountInput, getAmountOptions, parseRubles, toKopecks } from '@poluchka/domain';
+import { getAmountOptions, parseRubles, toKopecks } from '@poluchka/domain';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,9 +7,10 @@ import { DetailRow } from '../../components/DetailRow/DetailRow';
 import { FormField } from '../../components/FormField/FormField';
 import { Slider } from '../../components/Slider/Slider';
 import { useFormatters } from '../../global/i18n/useFormatters';
-import { spacing, typography } from '../../global/theme';
-import { useEnteredAmount, type AmountFormProps } from './amountForm';
+import { colors, spacing, typography } from '../../global/theme';
+import { formatAmountText, useEnteredAmount, type AmountFormProps } from './amountForm';
 import { AmountPresets } from './AmountPresets';
+import { applyAmountMask } from './applyAmountMask';
 import { ForecastChangeNotice } from './ForecastChangeNotice';
 
 const MAX_INPUT_LENGTH = 14;
@@ -22,6 +23,7 @@ export function AmountCard({ account, form }: AmountFormProps): ReactElement {
   const { control, setValue } = form;
   const parsed = parseRubles(text);
   const sliderKopecks = parsed.isValid ? parsed.kopecks : options.minimumKopecks;
+  const hasFee = account.employer.fee_fixed_kopecks > 0;
   const bounds = {
     minimum: formatVisibleMoney(options.minimumKopecks),
     maximum: formatMoney(options.maximumKopecks),
@@ -31,7 +33,7 @@ export function AmountCard({ account, form }: AmountFormProps): ReactElement {
   );
 
   const setAmount = useCallback(
-    (amount: number) => setValue('amount', formatAmountInput(toKopecks(amount), language)),
+    (amount: number) => setValue('amount', formatAmountText(toKopecks(amount), language)),
     [language, setValue],
   );
 
@@ -47,7 +49,8 @@ export function AmountCard({ account, form }: AmountFormProps): ReactElement {
         returnKeyType="done"
         autoComplete="off"
         maxLength={MAX_INPUT_LENGTH}
-        hint={t('amount.hint', bounds)}
+        applyMask={applyAmountMask}
+        hint={t(hasFee ? 'amount.hintWithFee' : 'amount.hint', bounds)}
         error={errorCode ? t(`amountErrors.${errorCode}`, bounds) : undefined}
         contentStyle={styles.input}
       />
@@ -71,8 +74,9 @@ export function AmountCard({ account, form }: AmountFormProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   input: {
-    fontSize: typography.title.fontSize,
-    fontWeight: typography.title.fontWeight,
+    color: colors.primary,
+    fontSize: typography.headline.fontSize,
+    fontWeight: typography.headline.fontWeight,
     fontVariant: ['tabular-nums'],
   },
 });

@@ -1,3 +1,4 @@
+import { calculateFeePercentage } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText';
@@ -27,19 +28,24 @@ export function ConfirmFooter({
   onAddCard,
   onConfirm,
 }: ConfirmFooterProps): ReactElement {
-  const { t } = useTranslation(['withdraw', 'cards', 'home']);
-  const { formatVisibleMoney } = useFormatters();
+  const { t } = useTranslation(['withdraw', 'cards', 'failures', 'home']);
+  const { formatPercentage, formatVisibleMoney } = useFormatters();
   const { isOffline } = useConnectivity();
   const describeCard = useCardDescription(account);
-  const { errorCode } = useEnteredAmount({ account, form });
-  const fee = formatVisibleMoney(account.employer.fee_fixed_kopecks);
+  const { amountKopecks, errorCode } = useEnteredAmount({ account, form });
+  const feeKopecks = account.employer.fee_fixed_kopecks;
+  const feeShare =
+    amountKopecks !== null && feeKopecks > 0
+      ? ` (${formatPercentage(calculateFeePercentage(feeKopecks, amountKopecks))})`
+      : '';
+  const fee = formatVisibleMoney(feeKopecks) + feeShare;
 
   function getBlockingReason(): string | null {
     if (isSending) return null;
     if (isOffline) return t('home:offline');
     if (hasNoCards) return null;
     if (!card) return t('footer.cardsNotLoaded');
-    if (describeCard(card).holdText) return t('cards:hold.message');
+    if (describeCard(card).holdText) return t('failures:card_on_hold');
     return errorCode ? t('footer.invalidAmount') : null;
   }
 

@@ -1,7 +1,6 @@
 import { getCurrentMonthFees } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
 import { WithdrawalCost } from '../../components/WithdrawalCost/WithdrawalCost';
 import { useFormatters } from '../../global/i18n/useFormatters';
 import { useEnteredAmount, type AmountFormProps } from './amountForm';
@@ -14,11 +13,8 @@ export function CostSummary({ account, form }: AmountFormProps): ReactElement {
     <WithdrawalCost
       amountKopecks={amountKopecks}
       feeKopecks={account.employer.fee_fixed_kopecks}
+      feeNote={t('cost.monthFees', { amount: formatMoney(getCurrentMonthFees(account)) })}
       isAlwaysVisible
-    >
-      <AppText variant="caption">
-        {t('cost.monthFees', { amount: formatMoney(getCurrentMonthFees(account)) })}
-      </AppText>
-    </WithdrawalCost>
+    />
   );
 }

@@ -1,11 +1,13 @@
 import { addKopecks, calculateForecastChange, type Kopecks } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Notice } from '../../components/Notice/Notice';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Card } from '../../components/Card/Card';
+import { Icon } from '../../components/Icon/Icon';
 import { omitKopecks } from '../../global/i18n/omitKopecks';
 import { useFormatters } from '../../global/i18n/useFormatters';
-import { spacing } from '../../global/theme';
+import { radii, spacing } from '../../global/theme';
 import type { Account } from '../../services/account/useAccount';
 
 interface ForecastChangeNoticeProps {
@@ -32,13 +34,26 @@ export function ForecastChangeNotice({
     lines.push(t('forecast.carryOver', { amount: formatMoney(carryOverKopecks) }));
   }
   return (
-    <Notice
-      icon="calendar-check-outline"
-      message={lines.join('\n')}
-      style={styles.notice}
-      testID="forecast-change"
-    />
+    <Card variant="tinted" style={styles.notice} testID="forecast-change">
+      {lines.map((line, index) => (
+        <View key={index} style={styles.line}>
+          <Icon name="calendar-check-outline" size={20} />
+          <AppText variant="label" color="primary" style={styles.text}>
+            {line}
+          </AppText>
+        </View>
+      ))}
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  notice: {
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1, fontVariant: ['tabular-nums'] },
+});

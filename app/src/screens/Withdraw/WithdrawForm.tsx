@@ -18,11 +18,11 @@ import { UnconfirmedRequest } from './UnconfirmedRequest';
 import { useCardSelection } from './useCardSelection';
 import { WithdrawalUnavailable } from './WithdrawalUnavailable';
 
-interface WithdrawFormProps extends Pick<ScreenProps<'Withdraw'>, 'navigation'> {
+interface WithdrawFormProps extends ScreenProps<'Withdraw'> {
   liveAccount: Account;
 }
 
-export function WithdrawForm({ liveAccount, navigation }: WithdrawFormProps): ReactElement {
+export function WithdrawForm({ liveAccount, navigation, route }: WithdrawFormProps): ReactElement {
   const { haptics } = useAppDependencies();
   const { submission, isSending, submitDraft, resendRequest } = useWithdrawalSubmission();
   // Kept in state, because Result dismisses the submission during the exit transition of this form.
@@ -34,7 +34,7 @@ export function WithdrawForm({ liveAccount, navigation }: WithdrawFormProps): Re
   // The live account can reserve this request before its acknowledgement, and would then refuse it.
   const [confirmedAccount, setConfirmedAccount] = useState(liveAccount);
   const account = isLocked ? confirmedAccount : liveAccount;
-  const form = useAmountForm(account);
+  const form = useAmountForm(account, route.params?.amountKopecks);
   const cardsQuery = useCards();
   const { selectedCard, selectCard, selectNextAddedCard } = useCardSelection(cardsQuery.data ?? []);
 

@@ -7,7 +7,7 @@ import { spacing } from '../../global/theme';
 import { useAccount } from '../../services/account/useAccount';
 import { WithdrawForm } from './WithdrawForm';
 
-export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactElement {
+export function WithdrawScreen(props: ScreenProps<'Withdraw'>): ReactElement {
   const accountQuery = useAccount();
   return (
     <QueryState
@@ -15,7 +15,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactEl
       skeleton={<SkeletonList rowCount={3} rowHeight={140} />}
       fallbackStyle={styles.fallback}
     >
-      {(account) => <WithdrawForm liveAccount={account} navigation={navigation} />}
+      {(account) => <WithdrawForm liveAccount={account} {...props} />}
     </QueryState>
   );
 }

@@ -5,12 +5,14 @@ import {
   validateAmountInput,
   type AmountInputErrorCode,
   type Kopecks,
+  type Language,
 } from '@poluchka/domain';
 import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { createFormResolver } from '../../components/FormField/createFormResolver';
 import { useFormatters } from '../../global/i18n/useFormatters';
 import type { Account } from '../../services/account/useAccount';
+import { applyAmountMask } from './applyAmountMask';
 
 export type AmountForm = UseFormReturn<{ amount: string }, unknown, { amount: Kopecks }>;
 
@@ -34,13 +36,18 @@ const INCOMPLETE_INPUT_CODES: AmountInputErrorCode[] = [
   'invalid_amount',
 ];
 
-export function useAmountForm(account: Account): AmountForm {
+export function formatAmountText(amount: Kopecks, language: Language): string {
+  return applyAmountMask(formatAmountInput(amount, language));
+}
+
+/** Starts with `retriedKopecks`, the amount of a failed withdrawal, or else the last paid amount. */
+export function useAmountForm(account: Account, retriedKopecks: Kopecks | undefined): AmountForm {
   const { language } = useFormatters();
-  const { initialKopecks } = getAmountOptions(account);
+  const initialKopecks = retriedKopecks ?? getAmountOptions(account).initialKopecks;
   return useForm({
     resolver: createFormResolver(z.object({ amount: createAmountInputSchema(account) })),
     defaultValues: {
-      amount: initialKopecks === null ? '' : formatAmountInput(initialKopecks, language),
+      amount: initialKopecks === null ? '' : formatAmountText(initialKopecks, language),
     },
   });
 }

@@ -23,7 +23,7 @@ export function WithdrawalResultScreen({
   const { data: account } = useAccount();
   const withdrawalQuery = useWithdrawal(withdrawalId);
   const { submission, dismissSubmission } = useWithdrawalSubmission();
-  const status = withdrawalQuery.data?.status;
+  const { status, amount_kopecks: amountKopecks } = withdrawalQuery.data ?? {};
   const isSubmissionShown =
     submission?.outcome === 'submitted' && submission.request.id === withdrawalId;
   const canRetry = status === 'failed' && account && findAvailabilityRefusal(account) === null;
@@ -43,8 +43,11 @@ export function WithdrawalResultScreen({
       onRefresh={withdrawalQuery.refetch}
       footer={
         <>
-          {canRetry && (
-            <Button label={t('result.tryAgain')} onPress={() => navigation.replace('Withdraw')} />
+          {canRetry && amountKopecks !== undefined && (
+            <Button
+              label={t('result.tryAgain')}
+              onPress={() => navigation.replace('Withdraw', { amountKopecks })}
+            />
           )}
           <Button
             variant={canRetry ? 'text' : 'primary'}

@@ -3,13 +3,15 @@ import { defineMessages } from '../defineMessages';
 export const explainerMessages = defineMessages({
   ru: {
     formulaTitle: 'Ваш расчёт на сегодня',
-    earnedCaption: '{{days}} с {{date}}, после налога',
+    earnedCaption_one: 'За {{count}} рабочий день с\u00A0{{date}}, после\u00A0налога',
+    earnedCaption_few: 'За {{count}} рабочих дня с\u00A0{{date}}, после\u00A0налога',
+    earnedCaption_many: 'За {{count}} рабочих дней с\u00A0{{date}}, после\u00A0налога',
     employerLimit: 'Лимит работодателя',
     personalLimit: 'Ваш личный лимит',
     personalLimitCaption: 'Работодатель разрешает {{percent}}%',
-    limit: 'Можно получить заранее',
+    limit: 'Лимит в рублях',
     withdrawn: 'Уже получено',
-    withdrawnCaption: 'С комиссиями и остатком с прошлых зарплат',
+    withdrawnCaption: 'Переводы и комиссии, которые ещё не\u00A0удержали из\u00A0зарплаты',
     inFlight: 'Перевод в пути',
     inFlightCaption: 'Вместе с комиссией',
     excess:
@@ -20,6 +22,7 @@ export const explainerMessages = defineMessages({
       minimum: 'Минимальная сумма',
       payDays: 'Дни зарплаты',
       payDaysValue: '{{firstPayDay}} и {{secondPayDay}} числа',
+      payDaysCaption: 'Если это выходной, зарплата придёт раньше',
       withholding:
         'В день зарплаты работодатель удержит то, что вы получили заранее, и комиссии, но не больше {{percent}}% этой зарплаты. Остаток перейдёт на следующую. Процентов нет.',
     },
@@ -27,13 +30,14 @@ export const explainerMessages = defineMessages({
   },
   en: {
     formulaTitle: 'Your calculation today',
-    earnedCaption: '{{days}} since {{date}}, after tax',
+    earnedCaption_one: '{{count}} day worked since {{date}}, after\u00A0tax',
+    earnedCaption_other: '{{count}} days worked since {{date}}, after\u00A0tax',
     employerLimit: 'Employer’s limit',
     personalLimit: 'Your personal limit',
     personalLimitCaption: 'Your employer allows {{percent}}%',
-    limit: 'Can be withdrawn early',
+    limit: 'Limit in rubles',
     withdrawn: 'Already withdrawn',
-    withdrawnCaption: 'With fees and any carry-over from past salaries',
+    withdrawnCaption: 'Withdrawals and fees not yet withheld from a salary',
     inFlight: 'Withdrawal in progress',
     inFlightCaption: 'Including the fee',
     excess:
@@ -44,6 +48,7 @@ export const explainerMessages = defineMessages({
       minimum: 'Minimum amount',
       payDays: 'Pay days',
       payDaysValue: 'Days {{firstPayDay}} and {{secondPayDay}}',
+      payDaysCaption: 'If it is a day off, you are paid earlier',
       withholding:
         'On a pay date your employer withholds what you withdrew and its fees, up to {{percent}}% of that salary. The rest carries over to the next one. There is no interest.',
     },

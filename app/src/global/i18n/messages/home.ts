@@ -10,13 +10,15 @@ export const homeMessages = defineMessages({
     offline: 'Чтобы получить деньги, нужен интернет',
     noAccruals: 'Начисления появятся, когда работодатель передаст ваш первый отработанный день',
     belowMinimum: 'Получить можно от {{amount}}. Сумма растёт с каждым отработанным днём.',
+    belowMinimumWithLimit:
+      'Получить можно от {{amount}}. Сейчас действует ваш личный лимит {{percent}}%.',
     statistics: {
-      earned: 'Заработано за период',
+      earned: 'Заработано',
       since: 'с {{date}}',
       workedDays: 'Отработано дней',
       reportedThrough: 'данные по {{date}}',
       withdrawn: 'Получено заранее',
-      withdrawnCaption: 'с комиссией',
+      withdrawnCaption: 'включая комиссии',
       nextPayDate: 'День зарплаты',
       today: 'сегодня',
       inDays_one: 'через {{count}} день',
@@ -26,12 +28,12 @@ export const homeMessages = defineMessages({
     inFlight: {
       title: 'Переводим {{amount}}',
       delayedTitle: 'Перевод {{amount}} задерживается',
-      message: 'Новый перевод можно сделать, когда завершится этот.',
+      message: 'Новый перевод можно сделать, когда завершится\u00A0этот.',
     },
     suspended: {
       title: 'Ваши выплаты приостановлены',
       message:
-        'Работодатель временно закрыл вам доступ к выплатам. Уточните причину в отделе кадров.',
+        'Работодатель временно закрыл вам доступ к\u00A0выплатам. Уточните причину в отделе кадров.',
     },
     disconnected: {
       title: 'Работодатель отключился от Получки',
@@ -49,16 +51,19 @@ export const homeMessages = defineMessages({
     },
     ended: {
       title: 'Вы больше не работаете в этой компании',
-      message: 'История операций и выписки остаются у вас.',
+      message:
+        'Получать деньги заранее здесь больше нельзя. История операций и выписки остаются у вас.',
       withDebt:
         'Полученные заранее {{amount}} удержат при окончательном расчёте. История операций и выписки остаются у вас.',
+      withDebtAfterSettlement:
+        'После окончательного расчёта за вами осталось {{amount}}. Как их вернуть, уточните в бухгалтерии.',
       linkEmployer: 'Найти нового работодателя',
     },
     pendingNet: {
-      title: '{{amount}} выплатит работодатель',
-      message: 'Это зарплата за {{range}}. Она уже в расчёте, поэтому получить её заранее нельзя.',
+      title: '{{amount}} уже в расчёте',
+      message: 'Это зарплата за {{range}}. Её выплатит работодатель, получить её заранее нельзя.',
       withDebt:
-        'Это зарплата за {{range}} до удержания {{debt}}, которые вы уже получили. Она в расчёте, поэтому получить её заранее нельзя.',
+        'Это зарплата за {{range}}. Работодатель удержит из неё {{debt}}, которые вы уже получили, и выплатит остальное.',
     },
     refund: {
       title: 'Вам вернут {{amount}}',
@@ -98,6 +103,8 @@ export const homeMessages = defineMessages({
     offline: 'You need an internet connection to withdraw',
     noAccruals: 'Accruals appear after your first worked day is reported',
     belowMinimum: 'The minimum withdrawal is {{amount}}. The amount grows with each day you work.',
+    belowMinimumWithLimit:
+      'The minimum withdrawal is {{amount}}. Your personal limit of {{percent}}% applies.',
     statistics: {
       earned: 'Earned this period',
       since: 'since {{date}}',
@@ -135,17 +142,19 @@ export const homeMessages = defineMessages({
     },
     ended: {
       title: 'You no longer work at this company',
-      message: 'You keep your transactions and statements.',
+      message: 'You can no longer withdraw here. You keep your transactions and statements.',
       withDebt:
         'The {{amount}} you withdrew early will be withheld from your final pay. You keep your transactions and statements.',
+      withDebtAfterSettlement:
+        'You still owe {{amount}} after your final pay. Ask the payroll office how to repay it.',
       linkEmployer: 'Link a new employer',
     },
     pendingNet: {
-      title: '{{amount}} is due from your employer',
+      title: '{{amount}} is with payroll',
       message:
-        'This is your pay for {{range}}. Payroll is processing it, so it cannot be withdrawn early.',
+        'This is your pay for {{range}}. Your employer will pay it, so it cannot be withdrawn early.',
       withDebt:
-        'This is your pay for {{range}}, before the {{debt}} you already withdrew is withheld. Payroll is processing it, so it cannot be withdrawn early.',
+        'This is your pay for {{range}}. Your employer will withhold the {{debt}} you already withdrew and pay the rest.',
     },
     refund: {
       title: 'You will get {{amount}} back',

@@ -47,7 +47,7 @@ export const onboardingMessages = defineMessages({
     },
     employer: {
       title: 'Где вы работаете?',
-      subtitle: 'Проверим, подключён ли ваш работодатель к Получке',
+      subtitle: 'Проверим, подключён ли ваш работодатель к\u00A0Получке',
       label: 'ИНН или название',
       hint: 'ИНН есть в вашем трудовом договоре',
       missingDigits_one: 'Ещё {{count}} цифра',

@@ -5,6 +5,7 @@ export const withdrawMessages = defineMessages({
     amount: {
       label: 'Сумма',
       hint: 'От {{minimum}} до {{maximum}}',
+      hintWithFee: 'От {{minimum}} до {{maximum}} плюс\u00A0комиссия',
       slider: 'Выбор суммы',
       presets: 'Готовые суммы',
       maximum: 'Всё',
@@ -15,10 +16,10 @@ export const withdrawMessages = defineMessages({
       ambiguous_amount: 'Не отделяйте тысячи точкой или запятой: например, 1500',
       fractional_kopecks: 'После запятой — не больше двух цифр',
       below_minimum: 'Минимальная сумма — {{minimum}}',
-      exceeds_available: 'Сумма с комиссией превышает доступную. Можно до {{maximum}}',
+      exceeds_available: 'Сумма с комиссией превышает доступную. Можно\u00A0до\u00A0{{maximum}}',
     },
     forecast: {
-      change: '{{date}} придёт около {{after}} вместо {{before}}',
+      change: '{{date}} придёт около {{after}} вместо\u00A0{{before}}',
       carryOver: 'Ещё {{amount}} удержат из следующих зарплат',
     },
     destination: 'Куда перевести',
@@ -26,9 +27,9 @@ export const withdrawMessages = defineMessages({
     cost: {
       amount: 'На карту',
       fee: 'Комиссия',
-      feePercentage: '{{percent}}% от суммы',
+      feePercentage: '{{percent}} от суммы',
       total: 'Удержат из зарплаты',
-      monthFees: 'Комиссии, уже уплаченные в этом месяце: {{amount}}',
+      monthFees: 'Уже уплачено в этом месяце: {{amount}}',
     },
     footer: {
       fee: 'Комиссия {{fee}}',
@@ -68,12 +69,12 @@ export const withdrawMessages = defineMessages({
     result: {
       pending: {
         title: 'Переводим деньги',
-        message: 'Можно закрыть приложение: перевод продолжится.',
+        message: 'Можно закрыть приложение: перевод\u00A0продолжится.',
       },
       delayed: {
         title: 'Перевод задерживается',
         message:
-          'Повторять не нужно. Если перевод не пройдёт, сумма снова станет доступна, а комиссии не будет.',
+          'Повторять не нужно. Если перевод не пройдёт, сумма снова станет доступна, а\u00A0комиссии не будет.',
       },
       paid: {
         title: 'Деньги отправлены',
@@ -82,7 +83,7 @@ export const withdrawMessages = defineMessages({
       },
       failed: {
         title: 'Перевод не прошёл',
-        message: 'Из зарплаты за него ничего не удержат, комиссии нет.',
+        message: 'Ни сумму, ни комиссию из\u00A0зарплаты не\u00A0удержат.',
       },
       tryAgain: 'Попробовать снова',
     },
@@ -103,6 +104,7 @@ export const withdrawMessages = defineMessages({
     amount: {
       label: 'Amount',
       hint: 'From {{minimum}} to {{maximum}}',
+      hintWithFee: 'From {{minimum}} to {{maximum}} plus\u00A0the\u00A0fee',
       slider: 'Choose the amount',
       presets: 'Quick amounts',
       maximum: 'All',
@@ -116,7 +118,7 @@ export const withdrawMessages = defineMessages({
       exceeds_available: 'The amount with the fee exceeds available. You can get up to {{maximum}}',
     },
     forecast: {
-      change: 'On {{date}} you will get about {{after}} instead of {{before}}',
+      change: 'On {{date}} you will get about {{after}} instead\u00A0of\u00A0{{before}}',
       carryOver: 'Another {{amount}} will be withheld from later salaries',
     },
     destination: 'Send to',
@@ -124,9 +126,9 @@ export const withdrawMessages = defineMessages({
     cost: {
       amount: 'To the card',
       fee: 'Fee',
-      feePercentage: '{{percent}}% of the amount',
+      feePercentage: '{{percent}} of the amount',
       total: 'Deducted from salary',
-      monthFees: 'Fees already paid this month: {{amount}}',
+      monthFees: 'Already paid this month: {{amount}}',
     },
     footer: {
       fee: 'Fee {{fee}}',
