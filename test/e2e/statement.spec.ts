@@ -22,7 +22,7 @@ async function fillRange(page, start, end) {
   await getDateField(page, 'Конец').fill(formatNumericDate(end));
 }
 
-test('check 11: the statement for the last 3 months is a PDF with every operation in range and totals', async ({
+test('acceptance check 11: the statement for the last 3 months is a PDF with every operation in range and totals', async ({
   page,
   backend,
   employer,

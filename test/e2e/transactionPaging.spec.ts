@@ -77,6 +77,37 @@ test('a new accrual or a return to the screen reads one page, however many were 
   expect(await counter.takeReads()).toEqual([]);
 });
 
+test('an open detail loads no pages, and the list keeps its scroll position', async ({
+  page,
+  backend,
+  employer,
+  employee,
+  signIn,
+}) => {
+  await storeAccruals(backend, employee, 100);
+  const dates = listPastDates(backend.getToday(employer), 100);
+  const getRecordId = (date) =>
+    createAccrualRecord(date, { employment_id: employee.employmentId }).id;
+  const counter = await startDocumentReadCounter(page);
+  await signIn(employee.phone);
+  await openFromMenu(page, 'Операции');
+  const list = page.getByTestId('transaction-list');
+  const row = getTransactionRows(page, `accrual:${getRecordId(dates[4])}`);
+  await expect(getTransactionRows(page).first()).toBeVisible();
+  await list.evaluate((element) => (element.scrollTop = 600));
+  await expect(row).toBeInViewport({ ratio: 1 });
+  await counter.takeReads();
+
+  await row.click();
+  await expect(page.getByTestId('transaction-fields')).toBeVisible();
+  expect((await counter.takeReads()).length).toBeLessThanOrEqual(1);
+
+  await page.getByRole('button', { name: 'Назад' }).click();
+  await expect(row).toBeInViewport({ ratio: 1 });
+  await expect(list).toHaveJSProperty('scrollTop', 600);
+  expect((await scrollThroughList(page)).ids.at(-1)).toContain(getRecordId(dates.at(-1)));
+});
+
 test('a filter without matches reads further only on request', async ({
   page,
   backend,

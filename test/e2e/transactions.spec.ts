@@ -14,7 +14,7 @@ const FILTER_LABELS = {
   settlement: 'Зарплата',
 };
 
-test('check 7: a withdrawal that the processor fails shows as failed with its reason and no fee', async ({
+test('acceptance check 7: a withdrawal that the processor fails shows as failed with its reason and no fee', async ({
   page,
   backend,
   signIn,
@@ -67,7 +67,7 @@ test('each filter shows only its kind, and only changes to earnings have a sign'
     ['withdrawal', 1, 'Перевод на карту Карта •• 4242 1 500,00 ₽ Выплачено'],
     ['fee', 1, 'Комиссия За перевод 1 500,00 ₽ −100,00 ₽'],
     ['deduction', 5, 'НДФЛ Из начисленных 2 299,00 ₽ −299,00 ₽'],
-    ['settlement', 1, expect.stringMatching(/^Зарплата За \d+–\d+ \S+ 26 100,00 ₽$/)],
+    ['settlement', 1, expect.stringMatching(/^Зарплата За \d+–\u2060\d+ \S+ 26 100,00 ₽$/)],
   ]) {
     await page.getByRole('radio', { name: FILTER_LABELS[kind] }).click();
     await expect
@@ -163,12 +163,14 @@ test('a previous employment keeps its transactions, details and statement', asyn
   const previousEmployerCard = page.getByTestId('previous-employer');
 
   await previousEmployerCard.getByRole('button', { name: 'Выписка' }).click();
+  await expect(page.getByTestId('previous-employer-notice')).toContainText(employer.name);
   const { html } = await shareStatement(page);
   expect(html).toContain(employer.inn);
   expect(html).toMatch(/10\s000,00\s₽/);
   await page.getByRole('button', { name: 'Назад' }).click();
 
   await previousEmployerCard.getByRole('button', { name: 'Операции' }).click();
+  await expect(page.getByTestId('previous-employer-notice')).toContainText(employer.name);
   await getTransactionRows(page, 'accrual').first().click();
   await expect(page.getByTestId('transaction-fields')).toContainText(employer.name);
 });

@@ -41,7 +41,8 @@ function formatCaption(
     case 'fee':
       return t('captions.feeFor', { amount: formatMoney(record.amount_kopecks) });
     case 'settlement': {
-      const range = formatDateRange(record.period_start, record.period_end);
+      // A word joiner prevents a line break after the dash.
+      const range = formatDateRange(record.period_start, record.period_end).replace('–', '–\u2060');
       const isRemainder = record.withheld_advances_kopecks > 0;
       return t(isRemainder ? 'captions.remainderFor' : 'captions.salaryFor', { range });
     }

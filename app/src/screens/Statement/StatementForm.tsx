@@ -18,6 +18,7 @@ import { createFormResolver } from '../../components/FormField/createFormResolve
 import { FormField } from '../../components/FormField/FormField';
 import { Grid } from '../../components/Grid/Grid';
 import { Notice } from '../../components/Notice/Notice';
+import { PreviousEmployerNotice } from '../../components/PreviousEmployerNotice/PreviousEmployerNotice';
 import { Screen } from '../../components/Screen/Screen';
 import { Tile } from '../../components/Tile/Tile';
 import { useFormatters } from '../../global/i18n/useFormatters';
@@ -75,6 +76,7 @@ export function StatementForm({ account }: { account: Account }): ReactElement {
 
   return (
     <Screen footer={footer} testID="statement-screen">
+      <PreviousEmployerNotice account={account} />
       <View role="radiogroup" aria-label={t('presetsLabel')}>
         <Grid gap={spacing.sm}>
           {STATEMENT_PRESETS.map((preset) => {
@@ -118,11 +120,10 @@ export function StatementForm({ account }: { account: Account }): ReactElement {
       {range && (
         <Notice
           icon="file-document-outline"
-          title={[
-            formatDateRange(range.start, range.end, 'long'),
-            t('common:days', { count: countDaysBetween(range.start, range.end) + 1 }),
-          ].join(' · ')}
-          message={t('summary')}
+          title={formatDateRange(range.start, range.end, 'long')}
+          message={t('summary', {
+            days: t('common:days', { count: countDaysBetween(range.start, range.end) + 1 }),
+          })}
           testID="statement-summary"
         />
       )}

@@ -1,10 +1,12 @@
 import type { TransactionFilter } from '@poluchka/domain';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Notice } from '../../components/Notice/Notice';
 import { OfflineNotice } from '../../components/OfflineNotice/OfflineNotice';
+import { PreviousEmployerNotice } from '../../components/PreviousEmployerNotice/PreviousEmployerNotice';
 import { QueryState } from '../../components/QueryState/QueryState';
 import { spacing } from '../../global/theme';
 import type { Account } from '../../services/account/useAccount';
@@ -26,10 +28,13 @@ export function FilteredHistory({
 }: FilteredHistoryProps): ReactElement {
   const { t } = useTranslation('transactions');
   const { isOffline } = useConnectivity();
+  // Below another screen, the list has no height and reports its end after every page.
+  const isFocused = useIsFocused();
   const pages = useTransactionPages(account.employmentId, account.employer.time_zone, filter);
   const { firstPageQuery, transactions, reloadPages } = pages;
   const isEmpty = transactions.length === 0 && pages.oldestReadDate === null;
-  const canLoadOnScroll = !isOffline && !pages.isLastPageSparse && pages.nextPageStatus !== 'error';
+  const canLoadOnScroll =
+    isFocused && !isOffline && !pages.isLastPageSparse && pages.nextPageStatus !== 'error';
 
   const emptyState = (
     <View style={styles.block}>
@@ -50,6 +55,7 @@ export function FilteredHistory({
     <QueryState query={firstPageQuery} fallbackStyle={styles.block}>
       {() => (
         <>
+          <PreviousEmployerNotice account={account} style={styles.block} />
           <OfflineNotice
             syncedAt={firstPageQuery.dataUpdatedAt}
             onRetry={reloadPages}

@@ -22,6 +22,7 @@ export const profileMessages = defineMessages({
     },
     previousEmployers: {
       title: 'Прежние места работы',
+      notice: 'Прежнее место работы',
       personnelNumber: 'Табельный номер {{number}}',
     },
     settings: {
@@ -73,6 +74,7 @@ export const profileMessages = defineMessages({
     },
     previousEmployers: {
       title: 'Previous employers',
+      notice: 'Previous employer',
       personnelNumber: 'Personnel number {{number}}',
     },
     settings: {

@@ -21,7 +21,7 @@ export const statementMessages = defineMessages({
       too_long: 'Период не может быть больше 12 месяцев',
       future_date: 'Этот день ещё не наступил',
     },
-    summary: 'PDF с вашими данными, реквизитами работодателя, всеми операциями и итогами.',
+    summary: 'PDF за {{days}}: ваши данные, реквизиты работодателя, все операции и итоги.',
     share: 'Поделиться PDF',
     offline: 'Нет связи. Выписка составляется только по свежим данным.',
     fetchFailed: 'Не удалось загрузить операции. Проверьте связь и повторите.',
@@ -105,7 +105,8 @@ export const statementMessages = defineMessages({
       too_long: 'The range cannot exceed 12 months',
       future_date: 'This day has not come yet',
     },
-    summary: 'A PDF with your details, your employer’s details, every operation and the totals.',
+    summary:
+      'A PDF for {{days}} with your details, your employer’s details, every operation and the totals.',
     share: 'Share PDF',
     offline: 'You are offline. A statement is built only from fresh data.',
     fetchFailed: 'Could not load the operations. Check your connection and try again.',
