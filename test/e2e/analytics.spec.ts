@@ -29,6 +29,7 @@ test('analytics go from empty to one day to gaps and a reversal, with a value on
   await expect(chart.locator('svg text').last()).toHaveText('2 000 ₽');
 
   await importNet(-3, 3501);
+  await expect(chart.locator('svg text').last()).toHaveText('4 000 ₽');
   await importNet(-2, -500);
   await expect(selection).toContainText('−500,00 ₽');
   await expect(page.getByTestId('average-daily-net')).toContainText('2 500,50 ₽');
@@ -39,6 +40,20 @@ test('analytics go from empty to one day to gaps and a reversal, with a value on
   await chart.getByRole('button', { name: 'раньше' }).click();
   await expect(selection).toContainText('Нет начислений');
   await auditScreen(page);
+});
+
+test('analytics total the fees of the year in Russian', async ({
+  page,
+  backend,
+  employee,
+  signIn,
+}) => {
+  await signIn(employee.phone);
+  await openFromMenu(page, 'Аналитика');
+  for (const expectedTotal of ['100,00 ₽', '200,00 ₽']) {
+    await backend.requestWithdrawal(employee, 1000_00);
+    await expect(page.getByTestId('year-fees')).toContainText(`${expectedTotal}Комиссии`);
+  }
 });
 
 test.describe('in English', () => {

@@ -1,16 +1,19 @@
 import { getCalendarMonth, getMonthStart, getNextPayDate, shiftMonth } from '@poluchka/domain';
-import { expect, test } from './support/fixtures';
+import { auditScreen, expect, test } from './support/fixtures';
 import { openFromMenu } from './support/navigation';
 
 const TEXTS_BY_LOCALE = {
   'ru-RU': {
     title: 'Календарь',
+    homeTitle: 'Главная',
     previousMonth: 'Предыдущий месяц',
     reportedThrough: /передал данные по 12\s/,
     withdrawal: /Перевод на карту/,
     correction: /1\s200,50\s₽, Исправление/,
     payDate: 'День зарплаты',
-    noOperations: 'операций не было',
+    noAccrual: 'нет начисления',
+    monthFailed: 'Не удалось загрузить',
+    workedDays: '2 дня',
     notReported: 'ещё не поступили',
     caption: '1 200',
     previousAmount: '2 400,00 ₽',
@@ -19,12 +22,15 @@ const TEXTS_BY_LOCALE = {
   },
   'en-US': {
     title: 'Calendar',
+    homeTitle: 'Home',
     previousMonth: 'Previous month',
     reportedThrough: /reported through 12\s/,
     withdrawal: /Withdrawal/,
     correction: /1,200\.50\s₽, Correction/,
     payDate: 'Pay date',
-    noOperations: 'no operations',
+    noAccrual: 'no accrual',
+    monthFailed: 'Could not load',
+    workedDays: '2 days',
     notReported: 'not reported this day',
     caption: '1,200',
     previousAmount: '2,400.00 ₽',
@@ -63,18 +69,50 @@ for (const [locale, texts] of Object.entries(TEXTS_BY_LOCALE)) {
       await page.getByRole('button', { name: texts.previousMonth }).click();
       await expect(page.getByText(texts.reportedThrough)).toBeVisible();
       await expect(page.getByTestId('month-summary:earned')).toContainText(texts.earned);
+      await expect(page.getByTestId('month-summary:workedDays')).toContainText(texts.workedDays);
       await expect(correctedDay).toContainText(texts.caption);
       await expect(correctedDay).toHaveAccessibleName(texts.correction);
 
       for (const [date, expectedText] of [
         [`${month}-12`, texts.previousAmount],
-        [`${month}-11`, texts.noOperations],
+        [`${month}-11`, texts.noAccrual],
         [`${month}-13`, texts.notReported],
         [getNextPayDate(getMonthStart(month), employer.payDays), texts.payDate],
       ]) {
         await page.getByTestId(`calendar-day:${date}`).click();
         await expect(operations).toContainText(expectedText);
       }
+    });
+
+    test('offline, a cached month that lacks an accrual says so and does not report a missing day', async ({
+      page,
+      backend,
+      employer,
+      signIn,
+      network,
+    }) => {
+      const employee = await backend.linkEmployee(await backend.enrollEmployee(employer));
+      const today = backend.getToday(employer);
+      await page.setViewportSize({ width: 320, height: 568 });
+      await signIn(employee.phone);
+      await openFromMenu(page, texts.title);
+      await expect(page.getByTestId('day-operations')).toContainText(texts.notReported);
+      await openFromMenu(page, texts.homeTitle);
+      await backend.importAccruals(employee, [
+        { work_date: today, gross_rub: 1200, tax_rub: 0, pension_rub: 0 },
+      ]);
+      await expect(page.getByTestId('available-amount')).toContainText('600');
+
+      await network.setOffline(true);
+      await openFromMenu(page, texts.title);
+      const retryButton = page.getByRole('button', { name: texts.monthFailed });
+      await expect(retryButton).toBeInViewport();
+      await expect(page.getByTestId('day-operations')).not.toContainText(texts.noAccrual);
+      await auditScreen(page);
+
+      await network.setOffline(false);
+      await expect(page.getByTestId(`calendar-day:${today}`)).toContainText(texts.caption);
+      await expect(retryButton).toBeHidden();
     });
 
     test('a withdrawal appears on the open calendar', async ({

@@ -52,8 +52,8 @@ test('a corrected accrual and its deduction show gross, deductions, net and the 
 
   const expectedTexts = [
     'Gross 3,000.00 ₽ Income tax −390.00 ₽ Other deductions −652.50 ₽ Net 1,957.50 ₽',
-    'Before the correction 2,000.00 ₽',
-    'Pension contributions 655.20 ₽ Your employer pays these on top',
+    'Net before the correction 2,000.00 ₽',
+    'Pension contributions 655.20 ₽ Paid by the employer on top',
     `Source ${employer.name} Reference ${accrualId}`,
   ];
   await expectDetail(page, 'Accruals', `accrual:${accrualId}`, [
@@ -65,6 +65,26 @@ test('a corrected accrual and its deduction show gross, deductions, net and the 
     'Deductions −1,042.50 ₽ Corrected',
     'Type Deduction',
     ...expectedTexts,
+  ]);
+});
+
+test('a reversal shows the returned tax with a plus sign', async ({
+  page,
+  backend,
+  employer,
+  employee,
+  signIn,
+}) => {
+  const workDate = backend.getToday(employer);
+  await backend.importAccruals(employee, [
+    { work_date: workDate, gross_rub: -1000, tax_rub: -130, pension_rub: -220 },
+  ]);
+  await signIn(employee.phone);
+  await openFromMenu(page, 'Transactions');
+
+  await expectDetail(page, 'Accruals', `accrual:${getAccrualId(employee.employmentId, workDate)}`, [
+    'Reversal −1,000.00 ₽',
+    'Gross −1,000.00 ₽ Income tax +130.00 ₽ Net −870.00 ₽',
   ]);
 });
 

@@ -23,7 +23,8 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
   const isDisabled = date < (minDate ?? date) || date > (maxDate ?? date);
   const isSelected = selection !== undefined && selection.start <= date && date <= selection.end;
   const isBoundary = date === selection?.start || date === selection?.end;
-  const unselectedColor = isDisabled ? 'outline' : 'primary';
+  const enabledColor = details?.isMuted ? 'textSecondary' : 'primary';
+  const unselectedColor = isDisabled ? 'outline' : enabledColor;
   const labelParts = [
     formatDate(date, 'long'),
     date === today && t('today'),
@@ -46,30 +47,35 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
       ]}
       testID={`calendar-day:${date}`}
     >
-      <View style={[styles.content, date === today && styles.today, isBoundary && styles.boundary]}>
+      <View
+        style={[
+          styles.content,
+          details && styles.detailedContent,
+          date === today && styles.today,
+          isBoundary && styles.boundary,
+        ]}
+      >
         <AppText
-          variant={isDisabled ? 'label' : 'labelStrong'}
+          variant={isDisabled || details?.isMuted ? 'label' : 'labelStrong'}
           color={isBoundary ? 'onPrimary' : unselectedColor}
           maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
         >
           {dateData.day}
         </AppText>
-        {dayDetails && (
-          <>
-            <AppText
-              color={isBoundary ? 'onPrimary' : 'text'}
-              allowFontScaling={false}
-              style={styles.caption}
-            >
-              {details?.caption}
-            </AppText>
-            <View style={styles.dots}>
-              {details?.dotColors?.map((backgroundColor, index) => (
-                <View key={index} style={[styles.dot, { backgroundColor }]} />
-              ))}
-            </View>
-          </>
-        )}
+        {details?.caption ? (
+          <AppText
+            color={isBoundary ? 'onPrimary' : 'text'}
+            allowFontScaling={false}
+            style={styles.caption}
+          >
+            {details.caption}
+          </AppText>
+        ) : null}
+        <View style={styles.dots}>
+          {details?.dotColors.map((backgroundColor, index) => (
+            <View key={index} style={[styles.dot, { backgroundColor }]} />
+          ))}
+        </View>
       </View>
     </Pressable>
   );
@@ -90,10 +96,11 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radii.control,
   },
+  detailedContent: { minHeight: 52, justifyContent: 'flex-start' },
   today: { borderColor: colors.primary },
   boundary: { backgroundColor: colors.primary },
-  caption: { minHeight: 14, fontSize: 10, lineHeight: 14, fontVariant: ['tabular-nums'] },
-  dots: { height: DOT_SIZE, flexDirection: 'row', gap: 1 },
+  caption: { fontSize: 10, lineHeight: 14, fontVariant: ['tabular-nums'] },
+  dots: { flexDirection: 'row', gap: 1 },
   // The border keeps a dot visible on a navy cell.
   dot: {
     width: DOT_SIZE,

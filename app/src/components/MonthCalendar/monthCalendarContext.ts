@@ -4,9 +4,11 @@ import { createContext, use } from 'react';
 export interface DayDetails {
   /** A few characters below the day number. */
   caption?: string;
-  dotColors?: string[];
+  dotColors: string[];
+  /** A muted day has secondary text and can still be pressed. */
+  isMuted: boolean;
   /** The text equivalent of `caption` and `dotColors`, appended to the accessible name. */
-  description?: string;
+  description: string;
 }
 
 export interface MonthCalendarProps {

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, gradients, radii, shadows, sizes, spacing } from '../../global/theme';
@@ -13,6 +13,8 @@ import { useOverlayTransition } from '../Overlay/useOverlayTransition';
 import { Touchable } from '../Touchable/Touchable';
 
 const MAX_PANEL_WIDTH = 360;
+/** In a lower window, the avatar would push the last item out of view. */
+const MIN_AVATAR_WINDOW_HEIGHT = 660;
 
 export interface SideMenuItem {
   label: string;
@@ -58,6 +60,7 @@ export function SideMenu({
 }: SideMenuProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const transition = useOverlayTransition(isVisible);
   const { progress } = transition;
   const slideStyle = useAnimatedStyle(() => ({
@@ -70,7 +73,7 @@ export function SideMenu({
         <View style={{ height: insets.top, backgroundColor: gradients.hero[0] }} />
         <ScrollView bounces={false} persistentScrollbar>
           <LinearGradient colors={gradients.hero} style={styles.identity}>
-            <Avatar name={name} />
+            {height >= MIN_AVATAR_WINDOW_HEIGHT && <Avatar name={name} />}
             <View style={styles.identityText}>
               <AppText variant="section" color="onPrimary">
                 {name ?? t('appName')}

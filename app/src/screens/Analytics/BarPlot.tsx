@@ -6,7 +6,9 @@ import { useFormatters } from '../../global/i18n/useFormatters';
 import { colors, spacing, typography } from '../../global/theme';
 
 const PLOT_HEIGHT = 160;
-const TICK_COUNT = 3;
+const TICK_COUNT = 4;
+/** With `TICK_COUNT` ticks from zero, the last tick equals each of these values. */
+const AXIS_MAXIMUM_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 const UNSELECTED_OPACITY = 0.5;
 const CONTENT_INSET = { top: spacing.sm, bottom: spacing.sm };
 /** An outer spacing of half the inner one centers each bar in an equal-width column. */
@@ -15,9 +17,13 @@ const BAR_SPACING = 0.3;
 const MIN_AXIS_KOPECKS = 10_000;
 const THOUSANDS_AXIS_KOPECKS = 1_000_000;
 
-// react-native-svg-charts forwards unknown props to SVG elements. A false `animate` and a numeric
-// origin are invalid attributes in a browser, so both are cleared.
-const NO_ANIMATION = null as unknown as boolean;
+// react-native-svg-charts forwards its animation props and a numeric origin to SVG elements. They
+// are invalid attributes in a browser, so they are cleared.
+const NO_ANIMATION: object = {
+  animate: null,
+  animationDuration: null,
+  svg: { renderPlaceholder: null },
+};
 const AXIS_TEXT = {
   fill: colors.textSecondary,
   fontSize: typography.caption.fontSize,
@@ -36,6 +42,14 @@ interface BarPlotProps {
   horizontalAxis: ReactNode;
 }
 
+/** Rounds up to a tick, so that no bar is higher than the last label of the axis. */
+function calculateAxisMaximum(amounts: Kopecks[]): number {
+  const maximum = Math.max(MIN_AXIS_KOPECKS, ...amounts);
+  const magnitude = 10 ** Math.floor(Math.log10(maximum));
+  const factor = AXIS_MAXIMUM_FACTORS.find((candidate) => candidate * magnitude >= maximum) ?? 10;
+  return factor * magnitude;
+}
+
 /** The only module that uses react-native-svg-charts. */
 export function BarPlot({
   amounts,
@@ -45,7 +59,7 @@ export function BarPlot({
 }: BarPlotProps): ReactElement {
   const { language, areAmountsHidden } = useFormatters();
   const minimum = Math.min(0, ...amounts);
-  const maximum = Math.max(MIN_AXIS_KOPECKS, ...amounts);
+  const maximum = calculateAxisMaximum(amounts);
   const unit = maximum - minimum >= THOUSANDS_AXIS_KOPECKS ? 'thousands' : 'rubles';
   const bars = amounts.map((amount, index) => ({
     amount,
@@ -83,7 +97,7 @@ export function BarPlot({
               contentInset={CONTENT_INSET}
               spacingInner={BAR_SPACING}
               spacingOuter={BAR_SPACING / 2}
-              animate={NO_ANIMATION}
+              {...NO_ANIMATION}
               style={styles.plot}
             >
               {/* React 19 ignores the defaultProps of Grid. */}

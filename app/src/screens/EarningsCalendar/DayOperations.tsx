@@ -10,21 +10,22 @@ import { useFormatters } from '../../global/i18n/useFormatters';
 import { spacing } from '../../global/theme';
 import type { Account } from '../../services/account/useAccount';
 
-function getEmptyDayKey(
-  date: CalendarDate,
-  { today, employment }: Account,
-): 'futureDay' | 'notReported' | 'noOperations' {
-  if (date > today) return 'futureDay';
-  return date > (employment.reported_through ?? '') ? 'notReported' : 'noOperations';
-}
-
-export function DayOperations({
-  day,
-  account,
-}: {
+interface DayOperationsProps {
   day: EarningsDay;
   account: Account;
-}): ReactElement {
+  /** False while `day` can lack an accrual that the server has. */
+  isMonthComplete: boolean;
+}
+
+function getMissingAccrualKey(
+  date: CalendarDate,
+  { today, employment }: Account,
+): 'futureDay' | 'notReported' | 'noAccrual' {
+  if (date > today) return 'futureDay';
+  return date > (employment.reported_through ?? '') ? 'notReported' : 'noAccrual';
+}
+
+export function DayOperations({ day, account, isMonthComplete }: DayOperationsProps): ReactElement {
   const { t } = useTranslation('insights', { keyPrefix: 'calendar' });
   const { formatDate, formatDateRange } = useFormatters();
   return (
@@ -41,9 +42,9 @@ export function DayOperations({
       {day.transactions.map((transaction) => (
         <TransactionCard key={transaction.id} transaction={transaction} />
       ))}
-      {day.transactions.length + day.paidPeriods.length === 0 && (
+      {isMonthComplete && !day.accrual && (
         <AppText variant="label" color="textSecondary">
-          {t(getEmptyDayKey(day.date, account))}
+          {t(getMissingAccrualKey(day.date, account))}
         </AppText>
       )}
     </View>

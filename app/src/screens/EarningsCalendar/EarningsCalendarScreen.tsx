@@ -5,6 +5,7 @@ import {
   getMonthEnd,
   getMonthStart,
   listEarningsDays,
+  sumKopecks,
   type CalendarMonth,
 } from '@poluchka/domain';
 import { useState, type ReactElement } from 'react';
@@ -14,8 +15,8 @@ import { MonthCalendar } from '../../components/MonthCalendar/MonthCalendar';
 import { Notice } from '../../components/Notice/Notice';
 import { QueryState } from '../../components/QueryState/QueryState';
 import { SkeletonList } from '../../components/Skeleton/SkeletonList';
-import { useFormatters } from '../../global/i18n/useFormatters';
 import type { Account } from '../../services/account/useAccount';
+import { useConnectivity } from '../../services/network/useConnectivity';
 import { useTransactionsInRange } from '../../services/transactions/useTransactionsInRange';
 import { CalendarLegend } from './CalendarLegend';
 import { DayOperations } from './DayOperations';
@@ -25,15 +26,21 @@ import { useDayDetails } from './useDayDetails';
 function EarningsCalendar({ account }: { account: Account }): ReactElement {
   const { employmentId, employment, employer, today } = account;
   const { t } = useTranslation('insights', { keyPrefix: 'calendar' });
-  const { formatDate } = useFormatters();
+  const { isOffline } = useConnectivity();
   const [selectedDate, setSelectedDate] = useState(today);
   const month = getCalendarMonth(selectedDate);
   const monthQuery = useTransactionsInRange(employmentId, getMonthStart(month), getMonthEnd(month));
   const days = listEarningsDays(month, monthQuery.data ?? [], employer.pay_days);
   const selectedDay = days.find(({ date }) => date === selectedDate);
-  const dayDetails = useDayDetails(days);
-  const range = getEarningsCalendarRange(account);
   const reportedThrough = employment.reported_through;
+  const dayDetails = useDayDetails(days, reportedThrough);
+  const range = getEarningsCalendarRange(account);
+  const totals = employment.monthly_totals[month] ?? EMPTY_MONTH_TOTALS;
+  // The account is live, so its totals can include accruals that a cached month lacks.
+  const isMonthComplete =
+    monthQuery.data !== undefined &&
+    sumKopecks(days.flatMap(({ accrual }) => accrual?.net_kopecks ?? [])) === totals.net_kopecks;
+  const hasFailed = isOffline ? !isMonthComplete : monthQuery.isError && !monthQuery.isFetching;
 
   function selectMonth(nextMonth: CalendarMonth): void {
     setSelectedDate(nextMonth === getCalendarMonth(today) ? today : getMonthStart(nextMonth));
@@ -41,7 +48,19 @@ function EarningsCalendar({ account }: { account: Account }): ReactElement {
 
   return (
     <>
-      <MonthSummary totals={employment.monthly_totals[month] ?? EMPTY_MONTH_TOTALS} />
+      {reportedThrough ? (
+        <MonthSummary totals={totals} />
+      ) : (
+        <Notice message={t('nothingReported')} />
+      )}
+      {hasFailed && (
+        <Notice
+          tone="danger"
+          message={t('monthFailed')}
+          actionIcon="refresh"
+          onPress={() => void monthQuery.refetch()}
+        />
+      )}
       <MonthCalendar
         month={month}
         onMonthChange={selectMonth}
@@ -52,22 +71,20 @@ function EarningsCalendar({ account }: { account: Account }): ReactElement {
         onDayPress={setSelectedDate}
         dayDetails={dayDetails}
       />
-      <QueryState query={monthQuery} skeleton={<SkeletonList rowCount={2} />}>
-        {() => (
-          <>
-            <CalendarLegend />
-            {selectedDay && <DayOperations day={selectedDay} account={account} />}
-          </>
-        )}
-      </QueryState>
-      <Notice
-        icon="clock-check-outline"
-        message={
-          reportedThrough
-            ? t('reportedThrough', { date: formatDate(reportedThrough, 'long') })
-            : t('nothingReported')
-        }
-      />
+      <CalendarLegend reportedThrough={reportedThrough} />
+      {(monthQuery.data || !hasFailed) && (
+        <QueryState query={monthQuery} skeleton={<SkeletonList rowCount={2} />}>
+          {() =>
+            selectedDay && (
+              <DayOperations
+                day={selectedDay}
+                account={account}
+                isMonthComplete={isMonthComplete}
+              />
+            )
+          }
+        </QueryState>
+      )}
     </>
   );
 }

@@ -11,10 +11,11 @@ import { spacing } from '../../global/theme';
 
 export function MonthSummary({ totals }: { totals: MonthTotals }): ReactElement {
   const { t } = useTranslation('insights', { keyPrefix: 'calendar' });
+  const { t: translateCommon } = useTranslation();
   const { formatMoney } = useFormatters();
   const columns = [
     { key: 'earned', value: formatMoney(totals.net_kopecks) },
-    { key: 'workedDays', value: String(totals.worked_day_count) },
+    { key: 'workedDays', value: translateCommon('days', { count: totals.worked_day_count }) },
     { key: 'withdrawn', value: formatMoney(totals.withdrawn_kopecks) },
   ] as const;
   return (

@@ -12,7 +12,10 @@ import { MARK_COLORS } from './markColors';
 /** Six digits of rubles do not fit a cell. */
 const THOUSANDS_CAPTION_KOPECKS = 10_000_000;
 
-export function useDayDetails(days: EarningsDay[]): Record<CalendarDate, DayDetails> {
+export function useDayDetails(
+  days: EarningsDay[],
+  reportedThrough: CalendarDate | null,
+): Record<CalendarDate, DayDetails> {
   const { t } = useTranslation('insights', { keyPrefix: 'calendar.marks' });
   const { language, areAmountsHidden, formatMoney } = useFormatters();
 
@@ -27,6 +30,7 @@ export function useDayDetails(days: EarningsDay[]): Record<CalendarDate, DayDeta
       const details: DayDetails = {
         caption: accrual ? formatCaption(accrual.net_kopecks) : undefined,
         dotColors: marks.map((mark) => MARK_COLORS[mark]),
+        isMuted: date > (reportedThrough ?? ''),
         description: labels.filter(Boolean).join(', '),
       };
       return [date, details];

@@ -1,41 +1,16 @@
 import {
-  calculateOtherDeductions,
   calculatePayrollDeductions,
   calculateWithdrawalTotal,
   negateKopecks,
-  type Accrual,
   type Settlement,
   type Transaction,
   type Withdrawal,
 } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
+import { AccrualRows } from '../../components/AccrualRows/AccrualRows';
 import { DetailRow } from '../../components/DetailRow/DetailRow';
 import { Divider } from '../../components/Divider/Divider';
-
-function AccrualBreakdown({ accrual }: { accrual: Accrual }): ReactElement {
-  const { t } = useTranslation('transactions');
-  const otherDeductions = calculateOtherDeductions(accrual);
-  return (
-    <>
-      <DetailRow label={t('detail.gross')} value={accrual.gross_kopecks} />
-      <DetailRow label={t('detail.tax')} value={negateKopecks(accrual.tax_kopecks)} />
-      {otherDeductions !== 0 && (
-        <DetailRow label={t('detail.otherDeductions')} value={negateKopecks(otherDeductions)} />
-      )}
-      <DetailRow label={t('detail.net')} value={accrual.net_kopecks} isEmphasized />
-      {accrual.previous_net_kopecks !== null && (
-        <DetailRow label={t('detail.previousNet')} value={accrual.previous_net_kopecks} />
-      )}
-      <Divider />
-      <DetailRow label={t('detail.pension')} value={accrual.pension_kopecks} />
-      <AppText variant="caption" color="textSecondary">
-        {t('detail.pensionNote')}
-      </AppText>
-    </>
-  );
-}
 
 function WithdrawalBreakdown({ withdrawal }: { withdrawal: Withdrawal }): ReactElement {
   const { t } = useTranslation('transactions');
@@ -80,10 +55,11 @@ function SettlementBreakdown({ settlement }: { settlement: Settlement }): ReactE
       {settlement.refund_due_kopecks > 0 && (
         <>
           <Divider />
-          <DetailRow label={t('detail.refund')} value={settlement.refund_due_kopecks} />
-          <AppText variant="caption" color="textSecondary">
-            {t('detail.refundNote')}
-          </AppText>
+          <DetailRow
+            label={t('detail.refund')}
+            caption={t('detail.refundNote')}
+            value={settlement.refund_due_kopecks}
+          />
         </>
       )}
     </>
@@ -94,7 +70,7 @@ export function AmountBreakdown({ transaction }: { transaction: Transaction }): 
   switch (transaction.kind) {
     case 'accrual':
     case 'deduction':
-      return <AccrualBreakdown accrual={transaction.record} />;
+      return <AccrualRows amounts={transaction.record} />;
     case 'withdrawal':
     case 'fee':
       return <WithdrawalBreakdown withdrawal={transaction.record} />;
