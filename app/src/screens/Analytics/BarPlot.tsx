@@ -17,13 +17,9 @@ const BAR_SPACING = 0.3;
 const MIN_AXIS_KOPECKS = 10_000;
 const THOUSANDS_AXIS_KOPECKS = 1_000_000;
 
-// react-native-svg-charts forwards its animation props and a numeric origin to SVG elements. They
-// are invalid attributes in a browser, so they are cleared.
-const NO_ANIMATION: object = {
-  animate: null,
-  animationDuration: null,
-  svg: { renderPlaceholder: null },
-};
+// react-native-svg-charts forwards unknown props to SVG elements. A false `animate` and a numeric
+// origin are invalid attributes in a browser, so both are cleared.
+const NO_ANIMATION = null as unknown as boolean;
 const AXIS_TEXT = {
   fill: colors.textSecondary,
   fontSize: typography.caption.fontSize,
@@ -97,7 +93,7 @@ export function BarPlot({
               contentInset={CONTENT_INSET}
               spacingInner={BAR_SPACING}
               spacingOuter={BAR_SPACING / 2}
-              {...NO_ANIMATION}
+              animate={NO_ANIMATION}
               style={styles.plot}
             >
               {/* React 19 ignores the defaultProps of Grid. */}
