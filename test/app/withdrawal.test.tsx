@@ -35,6 +35,11 @@ jest.mock('firebase/firestore', () => ({
 
 const FIRST_PATH = `withdrawals/${samples.EMPLOYMENT_ID}_1`;
 const PENDING_TITLE = 'Переводим деньги';
+const RESPONSE_DELAY_MS = 5000;
+
+function delayResponse() {
+  return new Promise<void>((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+}
 
 function storeWrite({ path, data }: Write) {
   fakeServer.setDocument(path, data);
@@ -122,21 +127,38 @@ it('shows the result of a commit that reaches the server after it was reported a
   expect(mockCommit).toHaveBeenCalledTimes(1);
 });
 
+it('shows the result of a late commit although an earlier lookup missed it', async () => {
+  await openFormWithAmount();
+  mockCommit.mockImplementationOnce(async () => {
+    mockRead.mockImplementation(async (reference) => {
+      const snapshot = await getDocFromServer(reference);
+      await delayResponse();
+      return snapshot;
+    });
+    throw new FirebaseError('deadline-exceeded', 'Request time out');
+  });
+  await pressControl('Подтвердить');
+
+  act(() => storeWrite(mockCommit.mock.calls[0]![0]));
+  await advanceTime(2 * RESPONSE_DELAY_MS);
+
+  expect(screen.getByText(PENDING_TITLE)).toBeTruthy();
+});
+
 it('reports the stored amount when a late commit precedes a retry with another amount', async () => {
   await openFormWithAmount();
   mockCommit.mockRejectedValueOnce(new FirebaseError('deadline-exceeded', 'Request time out'));
   await pressControl('Подтвердить');
   fireEvent.changeText(screen.getByDisplayValue('1 000'), '2000');
-  const readDelayMs = 5000;
   mockRead.mockImplementationOnce(async (reference) => {
-    await new Promise((resolve) => setTimeout(resolve, readDelayMs));
+    await delayResponse();
     storePaidWrite(mockCommit.mock.calls[0]![0]);
     return getDocFromServer(reference);
   });
 
   await pressControl('Подтвердить');
   await pressControl('Назад');
-  await advanceTime(readDelayMs);
+  await advanceTime(RESPONSE_DELAY_MS);
 
   expect(screen.getByText(/^Заявка на 1\s000,00\s₽ дошла/)).toBeTruthy();
   expect(mockCommit).toHaveBeenCalledTimes(1);
@@ -166,14 +188,11 @@ it.each([
 
 it('leaves no request on the device when its commit ends after sign-out', async () => {
   const dependencies = await openFormWithAmount();
-  const commitDelayMs = 5000;
-  mockCommit.mockImplementationOnce(
-    () => new Promise((resolve) => setTimeout(resolve, commitDelayMs)),
-  );
+  mockCommit.mockImplementationOnce(delayResponse);
   await pressControl('Подтвердить');
 
   await act(() => endSession(dependencies));
-  await advanceTime(commitDelayMs);
+  await advanceTime(RESPONSE_DELAY_MS);
 
   expect(JSON.stringify(await readStorageSnapshot())).not.toContain(samples.USER_ID);
 });

@@ -15,12 +15,13 @@ let isResponding = true;
 
 /** Serves as a document snapshot and as a query snapshot. Query constraints are ignored. */
 function createSnapshot(path: string, fromCache = false): object {
+  const data = documents.get(path);
   return {
     id: path.split('/').at(-1),
     metadata: { fromCache, hasPendingWrites: false },
-    exists: () => documents.has(path) && !fromCache,
-    data: () => documents.get(path),
-    get: (fieldName: string) => Reflect.get(documents.get(path) ?? {}, fieldName),
+    exists: () => data !== undefined && !fromCache,
+    data: () => data,
+    get: (fieldName: string) => Reflect.get(data ?? {}, fieldName),
     docs: [...documents.keys()]
       .filter((key) => key.startsWith(`${path}/`) && !fromCache)
       .map((key) => createSnapshot(key)),

@@ -91,9 +91,9 @@ export function useWithdrawalSubmission(): WithdrawalSubmission {
   }
 
   async function recordResult(attempt: Submission, result: RequestResult): Promise<void> {
-    // A retry, a dismissal or a sign-out has superseded `attempt`.
-    if (getSubmission() !== attempt) return;
     let { request } = attempt;
+    // Each attempt has its own `request` object. A retry, a dismissal or a sign-out supersedes it.
+    if (getSubmission()?.request !== request) return;
     if (result.outcome === 'submitted') {
       client.setQueryData(getWithdrawalKey(request.id), (live) => live ?? result.withdrawal);
       // The server can have stored an earlier attempt, with another amount.
@@ -142,7 +142,8 @@ export function useWithdrawalSubmission(): WithdrawalSubmission {
   function resendRequest(): void {
     const previous = getSubmission();
     if (client.isMutating(SEND_FILTER)) return;
-    if (previous && isUnresolved(previous)) mutate({ ...previous, outcome: 'unknown' });
+    if (!previous || !isUnresolved(previous)) return;
+    mutate({ request: { ...previous.request }, outcome: 'unknown' });
   }
 
   // `sending` without a mutation was restored after the process ended during the request. The
