@@ -41,9 +41,11 @@ export function listEarningsDays(
       item.kind === 'accrual' ? item.record : [],
     );
     const paidPeriods = findPeriodsPaidOn(date, payDays).filter(({ payDate }) => payDate === date);
+    const isCorrection =
+      accrual !== null && (accrual.previous_net_kopecks !== null || accrual.net_kopecks < 0);
     const hasMark: Record<DayMark, boolean> = {
-      accrual: accrual !== null && accrual.previous_net_kopecks === null,
-      correction: accrual !== null && accrual.previous_net_kopecks !== null,
+      accrual: accrual !== null && !isCorrection,
+      correction: isCorrection,
       withdrawal: transactions.some(
         ({ kind, status }) => kind === 'withdrawal' && status !== 'failed',
       ),

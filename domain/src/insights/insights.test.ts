@@ -73,6 +73,11 @@ test('calendar days are marked for accruals, corrections, withdrawals and moved 
     { kind: 'accrual', date: '2026-12-02', record: { previous_net_kopecks: 200_000 } },
     { kind: 'withdrawal', date: '2026-12-02', status: 'paid' },
     { kind: 'withdrawal', date: '2026-12-03', status: 'failed' },
+    {
+      kind: 'accrual',
+      date: '2026-12-04',
+      record: { previous_net_kopecks: null, net_kopecks: -100 },
+    },
     { kind: 'settlement', date: '2026-12-21' },
   ];
   const markedDays = listEarningsDays('2026-12', transactions, [10, 25]).filter(
@@ -81,6 +86,7 @@ test('calendar days are marked for accruals, corrections, withdrawals and moved 
   expect(Object.fromEntries(markedDays.map((day) => [day.date, day.marks]))).toEqual({
     '2026-12-01': ['accrual'],
     '2026-12-02': ['correction', 'withdrawal'],
+    '2026-12-04': ['correction'],
     '2026-12-10': ['payDate'],
     '2026-12-21': ['payDate'],
     '2026-12-25': ['payDate'],
