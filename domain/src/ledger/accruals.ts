@@ -13,7 +13,7 @@ function isWorkedDay(accrual: AccrualValues): boolean {
 }
 
 function getMonthContribution(accrual: AccrualValues): Partial<MonthTotals> {
-  return { ...accrual, worked_day_count: isWorkedDay(accrual) ? 1 : 0 };
+  return { worked_day_count: isWorkedDay(accrual) ? 1 : 0, ...accrual };
 }
 
 /** Adds an accrual, or replaces `previous`, the stored accrual of the same work date. */
@@ -25,18 +25,18 @@ export function applyAccrual(
   const workDate = accrual.work_date;
   const netChange = subtractKopecks(accrual.net_kopecks, previous?.net_kopecks ?? ZERO_KOPECKS);
   const openDay = { net_kopecks: accrual.net_kopecks, is_worked: isWorkedDay(accrual) };
+  const isOpen = workDate >= employment.period_start;
   const reportedThrough = employment.reported_through;
   return {
     ...employment,
-    open_days:
-      workDate >= employment.period_start
-        ? { ...employment.open_days, [workDate]: openDay }
-        : employment.open_days,
-    pending_settlements: employment.pending_settlements.map((pending) =>
-      pending.period_start <= workDate && workDate <= pending.period_end
-        ? { ...pending, net_kopecks: addKopecks(pending.net_kopecks, netChange) }
-        : pending,
-    ),
+    open_days: isOpen ? { ...employment.open_days, [workDate]: openDay } : employment.open_days,
+    pending_settlements: isOpen
+      ? employment.pending_settlements
+      : employment.pending_settlements.map((pending) =>
+          pending.period_start <= workDate && workDate <= pending.period_end
+            ? { ...pending, net_kopecks: addKopecks(pending.net_kopecks, netChange) }
+            : pending,
+        ),
     reported_through: reportedThrough && reportedThrough > workDate ? reportedThrough : workDate,
     monthly_totals: updateMonthlyTotals(
       employment.monthly_totals,

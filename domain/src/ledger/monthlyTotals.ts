@@ -23,7 +23,9 @@ export type MonthlyTotals = z.infer<typeof monthlyTotalsSchema>;
 const FIELD_NAMES = monthTotalsSchema.keyof().options;
 
 function createMonthTotals(getValue: (fieldName: keyof MonthTotals) => number): MonthTotals {
-  return Object.fromEntries(FIELD_NAMES.map((name) => [name, getValue(name)])) as MonthTotals;
+  const totals: Record<string, number> = {};
+  for (const name of FIELD_NAMES) totals[name] = getValue(name);
+  return totals as MonthTotals;
 }
 
 export const EMPTY_MONTH_TOTALS = createMonthTotals(() => 0);

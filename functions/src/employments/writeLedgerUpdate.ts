@@ -20,14 +20,14 @@ function getChangedFields(stored: Employment, next: Employment): DocumentData {
 
 /**
  * Stores the next state of an employment that `transaction` has read, with its new closures.
- * Given `stored`, the state that was read, it writes only the changed fields.
+ * It writes only the fields that differ from `stored`, which is undefined for a new employment.
  */
 export function writeLedgerUpdate(
   { firestore, clock }: ServerContext,
   transaction: Transaction,
   employmentId: string,
   { employment, closures }: LedgerUpdate,
-  stored?: Employment,
+  stored: Employment | undefined,
 ): void {
   const reference = getEmployments(firestore).doc(employmentId);
   if (stored) {

@@ -3,7 +3,7 @@ import pMap from 'p-map';
 
 // A withdrawal waits for the transaction that has locked its employment, so batches stay small.
 export const MAX_BATCH_EMPLOYEE_COUNT = 100;
-export const MAX_BATCH_ROW_COUNT = 1000;
+export const MAX_BATCH_ROW_COUNT = 400;
 export const BATCH_CONCURRENCY = 4;
 const MAX_TRANSACTION_ATTEMPTS = 10;
 
@@ -48,11 +48,12 @@ export async function readDocuments<Data>(
   transaction: Transaction,
   collection: CollectionReference<Data>,
   ids: string[],
+  fieldMask?: string[],
 ): Promise<Map<string, Data>> {
   const dataById = new Map<string, Data>();
   if (ids.length === 0) return dataById;
   const references = [...new Set(ids)].map((id) => collection.doc(id));
-  for (const snapshot of await transaction.getAll(...references)) {
+  for (const snapshot of await transaction.getAll(...references, { fieldMask })) {
     const data = snapshot.data();
     if (data) dataById.set(snapshot.id, data);
   }

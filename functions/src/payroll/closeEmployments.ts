@@ -1,8 +1,8 @@
 import type { Employment, LedgerUpdate } from '@poluchka/domain';
 import { writeLedgerUpdate } from '../employments/writeLedgerUpdate';
-import { getEmployments } from '../platform/collections';
 import type { ServerContext } from '../platform/serverContext';
 import { mapBatches, readDocuments, runBatchTransaction } from './batchedTransactions';
+import { getPartialEmployments, listEmploymentFields } from './partialEmployments';
 
 /** Stores each update that closes a period, and returns those updates. */
 export function closeEmployments(
@@ -14,8 +14,9 @@ export function closeEmployments(
     runBatchTransaction(context, async (transaction) => {
       const employments = await readDocuments(
         transaction,
-        getEmployments(context.firestore),
+        getPartialEmployments(context.firestore),
         batchIds,
+        listEmploymentFields(),
       );
       const updates: LedgerUpdate[] = [];
       for (const [employmentId, employment] of employments) {

@@ -98,7 +98,13 @@ export function acceptWithdrawal(
 
     if (refusal || !card) {
       const reason = refusal ?? 'card_missing';
-      writeLedgerUpdate(context, transaction, keys.employment_id, { employment, closures });
+      writeLedgerUpdate(
+        context,
+        transaction,
+        keys.employment_id,
+        { employment, closures },
+        storedEmployment,
+      );
       transaction.update(withdrawalReference, {
         ...serverFields,
         status: 'failed',
@@ -117,10 +123,16 @@ export function acceptWithdrawal(
       amount_kopecks,
       ...createLease(1, now),
     };
-    writeLedgerUpdate(context, transaction, keys.employment_id, {
-      employment: reserveWithdrawal(employment, reservation),
-      closures,
-    });
+    writeLedgerUpdate(
+      context,
+      transaction,
+      keys.employment_id,
+      {
+        employment: reserveWithdrawal(employment, reservation),
+        closures,
+      },
+      storedEmployment,
+    );
     transaction.update(withdrawalReference, {
       ...serverFields,
       status: 'processing',

@@ -36,13 +36,9 @@ export async function finishPayout(
       writeConflictEvent(context, transaction, withdrawal, outcome);
       return 'conflict';
     }
-    const employment = endReservation(
-      getRequiredData(employmentSnapshot),
-      withdrawal,
-      finalStatus.status,
-      employer.time_zone,
-    );
-    writeFinalStatus(context, transaction, withdrawal, finalStatus, employment);
+    const stored = getRequiredData(employmentSnapshot);
+    const employment = endReservation(stored, withdrawal, finalStatus.status, employer.time_zone);
+    writeFinalStatus(context, transaction, withdrawal, finalStatus, { stored, employment });
     return 'recorded';
   });
 

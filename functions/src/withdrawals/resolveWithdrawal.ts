@@ -100,7 +100,10 @@ export function resolveWithdrawal(
         ? { status, failure_reason: null }
         : { status, failure_reason: 'cancelled_by_operator' };
 
-    writeFinalStatus(context, transaction, withdrawal, finalStatus, employment);
+    writeFinalStatus(context, transaction, withdrawal, finalStatus, {
+      stored: storedEmployment,
+      employment,
+    });
     if (job) {
       transaction.update(jobSnapshot.ref, {
         ...createBackoff(job.attempt_count, clock()),

@@ -29,15 +29,21 @@ export function endReservation(
     : releaseWithdrawal(employment, withdrawal.id);
 }
 
-/** Stores the final status of a withdrawal together with the resulting `employment`. */
+/** Stores the final status of a withdrawal together with the change from `stored` to `employment`. */
 export function writeFinalStatus(
   context: ServerContext,
   transaction: Transaction,
   withdrawal: WithId<Withdrawal>,
   finalStatus: FinalStatus,
-  employment: Employment,
+  { stored, employment }: Record<'stored' | 'employment', Employment>,
 ): void {
-  writeLedgerUpdate(context, transaction, withdrawal.employment_id, { employment, closures: [] });
+  writeLedgerUpdate(
+    context,
+    transaction,
+    withdrawal.employment_id,
+    { employment, closures: [] },
+    stored,
+  );
   transaction.update(getWithdrawals(context.firestore).doc(withdrawal.id), {
     ...finalStatus,
     updated_at: context.clock(),

@@ -81,6 +81,8 @@ export const accrualImporter: RowImporter<AccrualRow, AccrualValues> = {
     };
   },
 
+  getChangedMonth: ({ work_date }) => getCalendarMonth(work_date),
+
   async loadApplier({ firestore, exportedAt, importedAt }, transaction, employees) {
     const accruals = getAccruals(firestore);
     const confirmations = getAccrualConfirmations(firestore);

@@ -1,6 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeLedgerUpdate } from '../../employments/writeLedgerUpdate';
-import { getEmployments } from '../../platform/collections';
 import {
   mapBatches,
   MAX_BATCH_ROW_COUNT,
@@ -8,10 +7,11 @@ import {
   runBatchTransaction,
 } from '../batchedTransactions';
 import type { RowResult } from '../importReport';
+import { getPartialEmployments, listEmploymentFields } from '../partialEmployments';
 import { getDueUpdate } from '../payrollContext';
 import type { EmployeeRows, ImportContext, RowImporter } from './RowImporter';
 
-type ApplierLoader<Values> = Pick<RowImporter<never, Values>, 'loadApplier'>;
+type ApplierLoader<Values> = Pick<RowImporter<never, Values>, 'getChangedMonth' | 'loadApplier'>;
 
 async function applyBatch<Values>(
   context: ImportContext,
@@ -19,10 +19,15 @@ async function applyBatch<Values>(
   transaction: Transaction,
   batch: EmployeeRows<Values>[],
 ): Promise<RowResult[]> {
+  const { getChangedMonth } = importer;
+  const months =
+    getChangedMonth &&
+    batch.flatMap(({ rows }) => rows.map(({ values }) => getChangedMonth(values)));
   const storedEmployments = await readDocuments(
     transaction,
-    getEmployments(context.firestore),
+    getPartialEmployments(context.firestore),
     batch.map(({ employmentId }) => employmentId),
+    months && listEmploymentFields(months),
   );
   const employees = batch.map((employee) => {
     const stored = storedEmployments.get(employee.employmentId);

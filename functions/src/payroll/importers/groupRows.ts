@@ -64,9 +64,9 @@ export function groupRows<Row extends { personnel_no: string }, Values extends o
     const result = importer.validateRow(parsed.data, context);
     if ('code' in result) return [result];
     getEmployeeRows(parsed.data.personnel_no).push({
-      ...result,
       rowNumber: sourceRow.rowNumber,
       duplicateRowNumbers: [],
+      ...result,
     });
     return [];
   }

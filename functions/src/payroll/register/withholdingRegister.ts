@@ -1,14 +1,10 @@
-import {
-  employmentSchema,
-  type CalendarDate,
-  type Employment,
-  type PeriodClosure,
-} from '@poluchka/domain';
+import { type CalendarDate, type Employment, type PeriodClosure } from '@poluchka/domain';
 import { getEmployments, getPeriodClosures } from '../../platform/collections';
 import { getEmploymentId, getPeriodClosureId } from '../../platform/documentIds';
 import type { ServerContext } from '../../platform/serverContext';
 import { closeEmployments } from '../closeEmployments';
 import { FeedError } from '../FeedError';
+import { listEmploymentFields, partialEmploymentSchema } from '../partialEmployments';
 import {
   describeFuturePeriodEnd,
   loadPayrollContext,
@@ -37,9 +33,6 @@ interface ProjectedEntry extends RegisterEntry {
   isStored: boolean;
 }
 
-// `monthly_totals` grows with history, and no amount of the register depends on it.
-const LEDGER_FIELDS = employmentSchema.omit({ monthly_totals: true }).keyof().options;
-
 async function loadEmployments(
   { firestore }: ServerContext,
   { employerId, personnelNumber }: RegisterRequest,
@@ -48,12 +41,9 @@ async function loadEmployments(
     const { docs } = await getEmployments(firestore)
       .where('employer_id', '==', employerId)
       .withConverter(null)
-      .select(...LEDGER_FIELDS)
+      .select(...listEmploymentFields())
       .get();
-    return docs.map((doc) => [
-      doc.id,
-      employmentSchema.parse({ ...doc.data(), monthly_totals: {} }),
-    ]);
+    return docs.map((doc) => [doc.id, partialEmploymentSchema.parse(doc.data())]);
   }
   const employmentId = getEmploymentId(employerId, personnelNumber);
   const employment = (await getEmployments(firestore).doc(employmentId).get()).data();
