@@ -16,7 +16,10 @@ export function useCountdown(): Countdown {
   useEffect(() => {
     if (!isRunning) return;
     const timer = setInterval(() => {
-      setRemainingSeconds(Math.max(0, Math.ceil((deadlineMs - Date.now()) / SECOND_MS)));
+      const seconds = Math.max(0, Math.ceil((deadlineMs - Date.now()) / SECOND_MS));
+      // A tick before the effect cleanup would restart the countdown if the clock moved back.
+      if (seconds === 0) clearInterval(timer);
+      setRemainingSeconds(seconds);
     }, SECOND_MS);
     return () => clearInterval(timer);
   }, [deadlineMs, isRunning]);
