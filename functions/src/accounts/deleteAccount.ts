@@ -1,9 +1,14 @@
-import { setEmploymentUser } from '@poluchka/domain';
+import { listEmploymentIds, setEmploymentUser } from '@poluchka/domain';
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEvent } from '../employers/writeAuditEvent';
 import { createRefusal, requireActiveUser } from '../platform/callable';
-import { getEmployments, getInterestRequests, getUsers } from '../platform/collections';
+import {
+  getEmployments,
+  getInterestRequests,
+  getRequiredData,
+  getUsers,
+} from '../platform/collections';
 import type { ServerContext } from '../platform/serverContext';
 import { queryAnyWithdrawal, queryUserCards } from './accountQueries';
 
@@ -19,11 +24,11 @@ async function anonymizeUser(
   const { firestore } = context;
   const userSnapshot = await transaction.get(getUsers(firestore).doc(userId));
   if (userSnapshot.data()?.status === 'deleted') return;
-  requireActiveUser(userSnapshot);
+  const employmentIds = listEmploymentIds(requireActiveUser(userSnapshot));
 
   const [withdrawalsInFlight, employments, cards, interestRequests] = await Promise.all([
     transaction.get(queryAnyWithdrawal(firestore, userId, ['requested', 'processing'])),
-    transaction.get(getEmployments(firestore).where('user_id', '==', userId)),
+    Promise.all(employmentIds.map((id) => transaction.get(getEmployments(firestore).doc(id)))),
     transaction.get(queryUserCards(firestore, userId)),
     transaction.get(getInterestRequests(firestore).where('user_id', '==', userId)),
   ]);
@@ -34,8 +39,9 @@ async function anonymizeUser(
     );
   }
 
-  for (const snapshot of employments.docs) {
-    transaction.set(snapshot.ref, setEmploymentUser(snapshot.data(), null));
+  for (const snapshot of employments) {
+    const { user_id, status } = setEmploymentUser(getRequiredData(snapshot), null);
+    transaction.update(snapshot.ref, { user_id, status });
   }
   for (const snapshot of [...cards.docs, ...interestRequests.docs]) {
     transaction.delete(snapshot.ref);
@@ -52,7 +58,7 @@ async function anonymizeUser(
     action: 'delete-account',
     actor: userId,
     subject_id: userId,
-    details: { employment_ids: employments.docs.map(({ id }) => id) },
+    details: { employment_ids: employmentIds },
   });
 }
 
