@@ -29,18 +29,6 @@ async function expectLiveFigures(page: Page, expectedAmount: string) {
   await expect(withdrawButton).toBeEnabled();
 }
 
-/** Applies from the next page load. `page.clock` would break `UTCDate`, a subclass of `Date`. */
-async function shiftDeviceClock(page: Page, offsetMs: number) {
-  await page.addInitScript((shiftMs) => {
-    const { now } = Date;
-    Date.now = () => now() + shiftMs;
-    globalThis.Date = new Proxy(Date, {
-      construct: (target, parameters, newTarget) =>
-        Reflect.construct(target, parameters.length > 0 ? parameters : [Date.now()], newTarget),
-    });
-  }, offsetMs);
-}
-
 test.describe('signed in', () => {
   test.beforeEach(async ({ page, employee, signIn }) => {
     await signIn(employee.phone);
@@ -124,7 +112,7 @@ test.describe('signed in', () => {
   test('a phone clock that is set 60 days ahead between starts does not block a withdrawal', async ({
     page,
   }) => {
-    await shiftDeviceClock(page, 60 * DAY_MS);
+    await page.clock.setSystemTime(Date.now() + 60 * DAY_MS);
     await page.reload();
     await expectLiveFigures(page, '5 000,00 ₽');
   });
@@ -135,7 +123,7 @@ test('a phone clock that is 60 days ahead at sign-in does not block a withdrawal
   employee,
   signIn,
 }) => {
-  await shiftDeviceClock(page, 60 * DAY_MS);
+  await page.clock.setSystemTime(Date.now() + 60 * DAY_MS);
   await signIn(employee.phone);
   await expectLiveFigures(page, '5 000,00 ₽');
 });

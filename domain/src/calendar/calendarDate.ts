@@ -1,9 +1,10 @@
-import { utc } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 import { isWeekend } from 'date-fns/isWeekend';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 
 export const calendarDateSchema = z.iso.date().brand<'CalendarDate'>();
@@ -19,28 +20,26 @@ export const calendarMonthSchema = z
 /** A `YYYY-MM` month. */
 export type CalendarMonth = z.infer<typeof calendarMonthSchema>;
 
-// Arithmetic runs in UTC, so that the time zone of the host never changes a result.
-const IN_UTC = { in: utc };
-
 export function toCalendarDate(text: string): CalendarDate {
   return calendarDateSchema.parse(text);
 }
 
-export function getUtcDate(instant: Date): CalendarDate {
-  return instant.toISOString().slice(0, 10) as CalendarDate;
+/** The inverse of `parseISO`. Both use the time zone of the host, which thus changes no result. */
+export function getHostDate(instant: Date): CalendarDate {
+  return formatISO(instant, { representation: 'date' }) as CalendarDate;
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return getUtcDate(addDays(date, dayCount, IN_UTC));
+  return getHostDate(addDays(parseISO(date), dayCount));
 }
 
 /** A day past the end of the target month becomes its last day. */
 export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return getUtcDate(addMonths(date, monthCount, IN_UTC));
+  return getHostDate(addMonths(parseISO(date), monthCount));
 }
 
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
-  return differenceInCalendarDays(end, start, IN_UTC);
+  return differenceInCalendarDays(parseISO(end), parseISO(start));
 }
 
 /** Lists `start` through `end` inclusive; the list is empty when `end` precedes `start`. */
@@ -50,7 +49,7 @@ export function listDates(start: CalendarDate, end: CalendarDate): CalendarDate[
 }
 
 export function isWeekendDate(date: CalendarDate): boolean {
-  return isWeekend(date, IN_UTC);
+  return isWeekend(parseISO(date));
 }
 
 export function getDayOfMonth(date: CalendarDate): number {
@@ -70,7 +69,7 @@ export function getMonthStart(month: CalendarMonth): CalendarDate {
 }
 
 export function getMonthEnd(month: CalendarMonth): CalendarDate {
-  return getUtcDate(lastDayOfMonth(getMonthStart(month), IN_UTC));
+  return getHostDate(lastDayOfMonth(parseISO(month)));
 }
 
 /** A `dayOfMonth` past the end of the month means its last day. */

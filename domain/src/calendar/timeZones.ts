@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { getUtcDate, type CalendarDate } from './calendarDate';
+import type { CalendarDate } from './calendarDate';
 import { addDuration, HOUR_MS } from './durations';
 
 // Russia has no daylight saving time. A table makes the phone and the server agree on the date
@@ -46,7 +46,7 @@ function shiftToTimeZone(instant: Date, timeZone: TimeZone): Date {
 }
 
 export function getLocalDate(instant: Date, timeZone: TimeZone): CalendarDate {
-  return getUtcDate(shiftToTimeZone(instant, timeZone));
+  return shiftToTimeZone(instant, timeZone).toISOString().slice(0, 10) as CalendarDate;
 }
 
 /** Returns `HH:mm`. */

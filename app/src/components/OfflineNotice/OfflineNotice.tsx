@@ -1,7 +1,7 @@
+import { getHostDate } from '@poluchka/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { getDeviceDate } from '../../global/i18n/formatters';
 import { useFormatters } from '../../global/i18n/useFormatters';
 import { useConnectivity } from '../../services/network/useConnectivity';
 import { Notice } from '../Notice/Notice';
@@ -27,7 +27,7 @@ export function OfflineNotice({
   const instant = syncedAt ? new Date(syncedAt) : null;
   const message = instant
     ? t('offline.updatedAt', {
-        date: formatDate(getDeviceDate(instant)),
+        date: formatDate(getHostDate(instant)),
         time: formatTime(instant),
       })
     : t('offline.savedData');

@@ -3,10 +3,10 @@ import {
   getCalendarMonth,
   getCalendarYear,
   getDayOfMonth,
+  getHostDate,
   getLocalDate,
   getLocalTime,
   getMonthStart,
-  toCalendarDate,
   type CalendarDate,
   type CalendarMonth,
   type Kopecks,
@@ -63,11 +63,6 @@ export function formatCountdown(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
-/** Returns the date of `instant` in the time zone of the device. */
-export function getDeviceDate(instant: Date): CalendarDate {
-  return toCalendarDate(format(instant, 'yyyy-MM-dd'));
-}
-
 function formatTime(instant: Date, timeZone?: TimeZone): string {
   return timeZone ? getLocalTime(instant, timeZone) : format(instant, 'HH:mm');
 }
@@ -104,7 +99,7 @@ export function createFormatters(language: Language, areAmountsHidden = false): 
   }
 
   function formatInstant(instant: Date, timeZone?: TimeZone, style?: DateStyle): string {
-    const date = timeZone ? getLocalDate(instant, timeZone) : getDeviceDate(instant);
+    const date = timeZone ? getLocalDate(instant, timeZone) : getHostDate(instant);
     return `${formatDate(date, style)}, ${formatTime(instant, timeZone)}`;
   }
 

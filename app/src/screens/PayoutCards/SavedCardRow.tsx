@@ -1,3 +1,4 @@
+import { getHostDate } from '@poluchka/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +8,6 @@ import { ErrorNotice } from '../../components/ErrorNotice/ErrorNotice';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { StatusBadge } from '../../components/StatusBadge/StatusBadge';
-import { getDeviceDate } from '../../global/i18n/formatters';
 import { useFormatters } from '../../global/i18n/useFormatters';
 import { spacing } from '../../global/theme';
 import { deleteCard, setDefaultCard, type SavedCard } from '../../services/cards/cardWrites';
@@ -50,7 +50,7 @@ export function SavedCardRow({
         icon={holdText ? 'credit-card-clock-outline' : 'credit-card-outline'}
         tone={holdText ? 'warning' : 'info'}
         title={title}
-        subtitle={holdText ?? t('addedOn', { date: formatDate(getDeviceDate(created_at), 'long') })}
+        subtitle={holdText ?? t('addedOn', { date: formatDate(getHostDate(created_at), 'long') })}
         trailing={
           <IconButton
             icon="trash-can-outline"
