@@ -5,7 +5,7 @@ import firebaseConfig from '../firebase.dev.json';
 export const DEV_PROJECT_ID = 'demo-poluchka';
 export const LOOPBACK_HOST = '127.0.0.1';
 
-export interface EmulatorPorts {
+interface EmulatorPorts {
   auth: number;
   firestore: number;
   functions: number;

@@ -1,7 +1,7 @@
 import { LOGO_PATHS, LOGO_VIEW_BOX } from '../../app/src/components/Logo/logoPaths';
 import { colors } from '../../app/src/global/theme';
 
-export interface ImageOptions {
+interface ImageOptions {
   sizePx: number;
   /** The width of the logo, in percent of the image. */
   logoPercent: number;

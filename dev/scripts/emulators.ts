@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY, startProcess, type ManagedProcess } from './processes';
 
 export const DEV_FUNCTIONS_ENTRY = path.join(ROOT_DIRECTORY, 'dev/functions/index.ts');
 /** Keeps tests and benchmarks off the ports of `npm run dev`. */
-export const TEST_PORT_OFFSET = 10_000;
+const TEST_PORT_OFFSET = 10_000;
 
 const READY_TEXT = 'All emulators ready';
 const DEBUG_LOG_LINE = /^.*"severity":"DEBUG".*\n/gm;

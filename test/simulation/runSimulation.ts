@@ -66,7 +66,7 @@ async function runScenario(createSystem: SystemFactory, { terms, startTime, step
   }
 }
 
-export interface SimulationOptions {
+interface SimulationOptions {
   seed: number;
   /** Scenarios start until this many events have run. */
   eventCount: number;

@@ -9,7 +9,7 @@ export const personalLimitSchema = z.object({
     .object({ limit_pct: percentSchema.nullable(), effective_at: instantSchema })
     .nullable(),
 });
-export type PersonalLimit = z.infer<typeof personalLimitSchema>;
+type PersonalLimit = z.infer<typeof personalLimitSchema>;
 
 export const NO_PERSONAL_LIMIT: PersonalLimit = { limit_pct: null, pending_raise: null };
 const RAISE_DELAY_MS = DAY_MS;

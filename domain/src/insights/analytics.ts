@@ -13,7 +13,7 @@ import { listEntries } from '../records';
 
 const MONTH_COUNT = 12;
 
-export interface Analytics {
+interface Analytics {
   /** Each day of the current period, oldest first. `netKopecks` is null without an accrual. */
   days: { date: CalendarDate; netKopecks: Kopecks | null }[];
   /** The current month and the 11 before it, oldest first. */

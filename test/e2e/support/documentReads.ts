@@ -15,7 +15,7 @@ interface FirestoreMessage {
   missing?: string;
 }
 
-export interface DocumentReadCounter {
+interface DocumentReadCounter {
   /**
    * Waits until each request has its result, and lists the reads since the page loaded or since the
    * previous call: the path of each document, and `EMPTY_RESULT` for each result without one.

@@ -8,7 +8,7 @@ import type { TestBackend } from '../../support/testBackend';
 import { openFromMenu } from './navigation';
 import { getLatestLoginCode } from './signIn';
 
-export interface Traversal {
+interface Traversal {
   page: Page;
   backend: TestBackend;
   language: Language;

@@ -16,7 +16,7 @@ const MAX_PANEL_WIDTH = 360;
 /** In a lower window, the avatar would push the last item out of view. */
 const MIN_AVATAR_WINDOW_HEIGHT = 660;
 
-export interface SideMenuItem {
+interface SideMenuItem {
   label: string;
   icon: IconName;
   isActive?: boolean;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../global/theme';
 import { StatusBadge } from './StatusBadge';
 
-export const WITHDRAWAL_STATUS_TONES: Record<WithdrawalDisplayStatus, Tone> = {
+const WITHDRAWAL_STATUS_TONES: Record<WithdrawalDisplayStatus, Tone> = {
   requested: 'warning',
   delayed: 'warning',
   processing: 'processing',

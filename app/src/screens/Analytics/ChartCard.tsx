@@ -12,7 +12,7 @@ import { colors, radii, spacing } from '../../global/theme';
 import { BarPlot } from './BarPlot';
 import { HorizontalAxis } from './HorizontalAxis';
 
-export interface ChartPoint {
+interface ChartPoint {
   /** Unique within the chart. */
   label: string;
   axisLabel: string;

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@poluchka/domain';
 import { useEffect, useState } from 'react';
 
-export interface Countdown {
+interface Countdown {
   remainingSeconds: number;
   /** A `durationSeconds` of 0 stops the countdown. */
   setDuration: (durationSeconds: number) => void;
