@@ -2,6 +2,7 @@ import { findAccountRefusal } from '@poluchka/domain';
 import { expect } from 'vitest';
 import { test } from './feedFixture';
 import {
+  createAccrualRow,
   createIndebtedEmployee,
   createSettlementRow,
   listErrorCodes,
@@ -71,6 +72,22 @@ test('the nominal and the moved pay date name the same settlement', async ({
     },
   ]);
   expect((await backend.getAccountSummary(employee)).employment.debt_kopecks).toBe(2000_00);
+});
+
+test('a correction under the moved pay date changes the month of the stored nominal date', async ({
+  backend,
+  employee,
+}) => {
+  backend.clock.set(JANUARY_11);
+  await backend.importAccruals(employee, [createAccrualRow('2027-01-09')]);
+  await backend.importSettlements(employee, [createSettlementRow('2027-01-10', 0)]);
+  await backend.importSettlements(employee, [
+    createSettlementRow('2026-12-30', 0, { paid_rub: 9000 }),
+  ]);
+
+  expect((await backend.getAccountSummary(employee)).employment.monthly_totals).toEqual({
+    '2027-01': expect.objectContaining({ net_kopecks: 2000_00, settlement_paid_kopecks: 9000_00 }),
+  });
 });
 
 test('rejects rows whose period or amounts cannot be right', async ({

@@ -56,8 +56,8 @@ export interface RowImporter<Row extends { personnel_no: string }, Values> {
   rowSchema: z.ZodType<Row>;
   /** Applies the rules and defaults that need no stored record. */
   validateRow(row: Row, context: ImportContext): KeyedValues<Values> | RowProblem;
-  /** The only entry of `monthly_totals` that a row uses. Without it, every month is read. */
-  getChangedMonth?: (values: Values) => CalendarMonth;
+  /** The entries of `monthly_totals` that the row can change. No others are read. */
+  listChangedMonths(values: Values): CalendarMonth[];
   /** Reads the stored records that the rows of `employees` can replace. */
   loadApplier(
     context: ImportContext,

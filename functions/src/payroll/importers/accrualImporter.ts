@@ -81,7 +81,7 @@ export const accrualImporter: RowImporter<AccrualRow, AccrualValues> = {
     };
   },
 
-  getChangedMonth: ({ work_date }) => getCalendarMonth(work_date),
+  listChangedMonths: ({ work_date }) => [getCalendarMonth(work_date)],
 
   async loadApplier({ firestore, exportedAt, importedAt }, transaction, employees) {
     const accruals = getAccruals(firestore);

@@ -11,7 +11,7 @@ import { getPartialEmployments, listEmploymentFields } from '../partialEmploymen
 import { getDueUpdate } from '../payrollContext';
 import type { EmployeeRows, ImportContext, RowImporter } from './RowImporter';
 
-type ApplierLoader<Values> = Pick<RowImporter<never, Values>, 'getChangedMonth' | 'loadApplier'>;
+type ApplierLoader<Values> = Pick<RowImporter<never, Values>, 'listChangedMonths' | 'loadApplier'>;
 
 async function applyBatch<Values>(
   context: ImportContext,
@@ -19,15 +19,14 @@ async function applyBatch<Values>(
   transaction: Transaction,
   batch: EmployeeRows<Values>[],
 ): Promise<RowResult[]> {
-  const { getChangedMonth } = importer;
-  const months =
-    getChangedMonth &&
-    batch.flatMap(({ rows }) => rows.map(({ values }) => getChangedMonth(values)));
+  const months = batch.flatMap(({ rows }) =>
+    rows.flatMap(({ values }) => importer.listChangedMonths(values)),
+  );
   const storedEmployments = await readDocuments(
     transaction,
     getPartialEmployments(context.firestore),
     batch.map(({ employmentId }) => employmentId),
-    months && listEmploymentFields(months),
+    listEmploymentFields(months),
   );
   const employees = batch.map((employee) => {
     const stored = storedEmployments.get(employee.employmentId);

@@ -6,7 +6,7 @@ import {
   type RosterEntry,
   type User,
 } from '@poluchka/domain';
-import { getRosterEntries, getUsers } from '../../platform/collections';
+import { getEmployments, getRosterEntries, getUsers } from '../../platform/collections';
 import { readDocuments } from '../batchedTransactions';
 import { quoteValue } from '../rows/cellSchemas';
 import { ROW_SCHEMAS, type RosterRow } from '../rows/rowSchemas';
@@ -38,8 +38,8 @@ function isAnotherPerson(person: Person, stored: Person): boolean {
 }
 
 /** Every accrual and settlement has an entry in `monthly_totals`, and precedes any payout. */
-function hasHistory(employment: Employment): boolean {
-  return Object.keys(employment.monthly_totals).length > 0;
+function hasHistory(employment: Employment | undefined): boolean {
+  return Object.keys(employment?.monthly_totals ?? {}).length > 0;
 }
 
 function isLinkRevoked(user: User, person: Person, stored: Person): boolean {
@@ -76,6 +76,8 @@ export const rosterImporter: RowImporter<RosterRow, RosterValues> = {
     return { key: '', values: { full_name, birth_date, phone, status } };
   },
 
+  listChangedMonths: () => [],
+
   async loadApplier(context, transaction, employees) {
     const { firestore, exportedAt } = context;
     const rosterEntries = getRosterEntries(firestore);
@@ -89,15 +91,23 @@ export const rosterImporter: RowImporter<RosterRow, RosterValues> = {
     function hasChanges({ employmentId, rows }: EmployeeImport<RosterValues>): boolean {
       const stored = storedEntries.get(employmentId);
       return rows.some(
-        ({ values }) => !stored || !hasSameValues(resolvePerson(values, stored), stored),
+        ({ values }) => stored && !hasSameValues(resolvePerson(values, stored), stored),
       );
     }
 
-    const linkedUsers = await readDocuments(
-      transaction,
-      users,
-      employees.filter(hasChanges).flatMap(({ employment }) => employment?.user_id ?? []),
-    );
+    const changedEmployees = employees.filter(hasChanges);
+    const [linkedUsers, completeEmployments] = await Promise.all([
+      readDocuments(
+        transaction,
+        users,
+        changedEmployees.flatMap(({ employment }) => employment?.user_id ?? []),
+      ),
+      readDocuments(
+        transaction,
+        getEmployments(firestore),
+        changedEmployees.map(({ employmentId }) => employmentId),
+      ),
+    ]);
 
     function enrollEmployee(
       employmentId: string,
@@ -169,7 +179,7 @@ export const rosterImporter: RowImporter<RosterRow, RosterValues> = {
             transaction.update(rosterEntries.doc(employmentId), { exported_at: exportedAt }),
         });
         if (effect) return effect;
-        if (isAnotherPerson(person, stored) && hasHistory(employment)) {
+        if (isAnotherPerson(person, stored) && hasHistory(completeEmployments.get(employmentId))) {
           return rejectRow({
             column: 'personnel_no',
             code: 'personnel_no_reused',

@@ -2,6 +2,8 @@ import {
   applySettlement,
   countDaysBetween,
   findPeriodsPaidOn,
+  getCalendarMonth,
+  shiftMonth,
   type CalendarDate,
   type PayPeriod,
   type SettlementRow,
@@ -80,6 +82,13 @@ export const settlementImporter: RowImporter<SettlementFeedRow, SettlementImport
       },
     };
   },
+
+  // A correction keeps the stored pay date, whose nominal form can be in the following month.
+  listChangedMonths: ({ pay_date, canonical_pay_date }) =>
+    [...new Set([pay_date, canonical_pay_date].map(getCalendarMonth))].flatMap((month) => [
+      month,
+      shiftMonth(month, 1),
+    ]),
 
   async loadApplier({ firestore, employer, exportedAt, importedAt }, transaction, employees) {
     const settlements = getSettlements(firestore);
