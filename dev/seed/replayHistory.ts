@@ -8,6 +8,7 @@ import {
   getLocalDate,
   KOPECKS_PER_RUBLE,
   listDates,
+  MINUTE_MS,
   subtractKopecks,
   sumKopecks,
   toKopecks,
@@ -121,9 +122,11 @@ export async function replayHistory(
   const employee = await backend.linkEmployee(
     await backend.enrollEmployee(employer, rosterOverrides),
   );
+  const cardId = await backend.addCard(employee.userId, { last4: '4417' });
+  backend.clock.advance(MINUTE_MS);
   const replay: Replay = {
     backend,
-    employee: { ...employee, cardId: await backend.addCard(employee.userId, { last4: '4417' }) },
+    employee: { ...employee, cardId },
     decliningCardId: await backend.addCard(employee.userId, {
       behavior: 'decline',
       last4: '9052',

@@ -116,6 +116,7 @@ test('pending net and an overdue settlement are explained, and so is the refund 
   await signIn(employee.phone);
   await expect(page.getByTestId('available-amount')).toHaveText('5 000,00 ₽');
   await expect(getWithdrawButton(page)).toBeDisabled();
+  await auditScreen(page);
 
   // With the explainer open, each notice is in the page twice: there and on Home.
   await openExplainer(page);
@@ -127,6 +128,7 @@ test('pending net and an overdue settlement are explained, and so is the refund 
   await backend.importSettlements(employee, [createSettlementRow(period, 5_500)]);
   const refundText = 'Вам вернут 500,00 ₽';
   await expect(page.getByTestId('refund-notice')).toContainText([refundText, refundText]);
+  await auditScreen(page);
   await expect(page.getByTestId(/^(restriction|pending-net)-notice$/)).toHaveCount(0);
   await expect(page.getByTestId('formula-available')).toContainText('5 000,00 ₽');
 });
@@ -145,6 +147,7 @@ test('two settlements that withhold 2,000 each of 5,000 leave a carry-over of 1,
   await expect(getVisibleElement(page, 'carry-over-notice')).toContainText(
     '1 000,00 ₽ удержат позже',
   );
+  await auditScreen(page);
 
   await openExplainer(page);
   await expect(page.getByTestId('formula-available')).toContainText('в минус на 1 000,00 ₽');

@@ -18,35 +18,39 @@ import {
   returnToHome,
 } from './support/withdrawScreen';
 
-test('a new user signs in, links to the employer, adds a card and receives a payout', async ({
-  page,
-  backend,
-  employer,
-  signIn,
-}) => {
-  const employee = await backend.enrollEmployee(employer);
-  await backend.importRecentAccruals(employee);
-  await signIn(employee.phone);
-  await page.getByRole('textbox', { name: 'ИНН или название' }).fill(employer.inn);
-  await page.getByRole('button', { name: employer.name }).click();
-  await page.getByRole('textbox', { name: 'Табельный номер' }).fill(employee.personnelNo);
-  await page
-    .getByRole('textbox', { name: 'Дата рождения' })
-    .fill(formatNumericDate(employee.birthDate));
-  await getConfirmButton(page).click();
+test.describe('with animations', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-  await enterAmount(page, '1 500,5');
-  await addCardThroughForm(page, 'succeed');
-  await expect(page.getByRole('radio', { name: '0004' })).toBeChecked();
-  await expect(getAmountField(page)).toHaveValue('1 500,5');
-  await getConfirmButton(page).click();
+  test('a new user signs in, links to the employer, adds a card and receives a payout', async ({
+    page,
+    backend,
+    employer,
+    signIn,
+  }) => {
+    const employee = await backend.enrollEmployee(employer);
+    await backend.importRecentAccruals(employee);
+    await signIn(employee.phone);
+    await page.getByRole('textbox', { name: 'ИНН или название' }).fill(employer.inn);
+    await page.getByRole('button', { name: employer.name }).click();
+    await page.getByRole('textbox', { name: 'Табельный номер' }).fill(employee.personnelNo);
+    await page
+      .getByRole('textbox', { name: 'Дата рождения' })
+      .fill(formatNumericDate(employee.birthDate));
+    await getConfirmButton(page).click();
 
-  await expect(page.getByRole('heading', { name: 'Деньги отправлены' })).toBeVisible();
-  await expect(page.getByTestId('status-header')).toContainText('1 500,50 ₽');
-  await auditScreen(page);
-  await returnToHome(page);
-  await expect(page.getByTestId('available-amount')).toHaveText('3 399,50 ₽');
-  await expectSinglePayout(backend, employee, 1_500_50);
+    await enterAmount(page, '1 500,5');
+    await addCardThroughForm(page, 'succeed');
+    await expect(page.getByRole('radio', { name: '0004' })).toBeChecked();
+    await expect(getAmountField(page)).toHaveValue('1 500,5');
+    await getConfirmButton(page).click();
+
+    await expect(page.getByRole('heading', { name: 'Деньги отправлены' })).toBeVisible();
+    await expect(page.getByTestId('status-header')).toContainText('1 500,50 ₽');
+    await auditScreen(page);
+    await returnToHome(page);
+    await expect(page.getByTestId('available-amount')).toHaveText('3 399,50 ₽');
+    await expectSinglePayout(backend, employee, 1_500_50);
+  });
 });
 
 test.describe('in English', () => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { updateEmployer } from '../../functions/src/employers/updateEmployer';
-import { expect, test } from './support/fixtures';
+import { auditScreen, expect, test } from './support/fixtures';
 import { expectSinglePayout, listWithdrawals } from './support/payouts';
 import {
   enterAmount,
@@ -76,6 +76,7 @@ test('a retry after a lost acknowledgement and a finished payout pays once', asy
   await expectSinglePayout(backend, employee, 1_000_00);
   // The listeners still work, so the app has received the advanced sequence.
   await expect(page.getByTestId('home-screen')).toContainText('Выплачено');
+  await auditScreen(page);
 
   // One automatic lookup gets no response, so that only the retry can resolve the outcome.
   let readCount = 0;
