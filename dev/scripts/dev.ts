@@ -20,8 +20,12 @@ function getLanAddress(): string {
   return address;
 }
 
-async function waitUntilServing(url: string): Promise<void> {
-  while (!(await fetch(url).catch(() => null))?.ok) await sleep(POLL_INTERVAL_MS);
+/** Metro builds the bundle at its first request, and a browser shows a blank page until then. */
+async function waitUntilBundled(appUrl: string): Promise<void> {
+  let page: Response | null;
+  while (!(page = await fetch(appUrl).catch(() => null))?.ok) await sleep(POLL_INTERVAL_MS);
+  const bundlePath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
+  await fetch(appUrl + bundlePath, { method: 'HEAD' }).catch(console.error);
 }
 
 runScript(async () => {
@@ -51,7 +55,7 @@ runScript(async () => {
     ['start', `--port=${appPort}`, lanAddress ? '--lan' : '--localhost'],
     { env: { ...getAppEnvironment(host, portOffset), REACT_NATIVE_PACKAGER_HOSTNAME: host } },
   );
-  void waitUntilServing(`http://${LOOPBACK_HOST}:${appPort}/status`).then(() => {
+  void waitUntilBundled(`http://${LOOPBACK_HOST}:${appPort}`).then(() => {
     console.log(`\nApp ready: http://${host}:${appPort}`);
     if (lanAddress) console.log(`In Expo Go: exp://${host}:${appPort}`);
   });
