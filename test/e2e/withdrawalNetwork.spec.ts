@@ -28,8 +28,8 @@ function recordRequestIds(page: Page): string[] {
   return requestIds;
 }
 
-/** The next commit succeeds, but its response is lost and every later transaction read fails. */
-async function dropNextAcknowledgement(page: Page): Promise<void> {
+/** The commit succeeds, but its response is lost and every later transaction read fails. */
+async function confirmWithoutAcknowledgement(page: Page): Promise<void> {
   await page.route(
     COMMIT_URL,
     async (route) => {
@@ -44,6 +44,8 @@ async function dropNextAcknowledgement(page: Page): Promise<void> {
     },
     { times: 1 },
   );
+  await getConfirmButton(page).click();
+  await expect(page.getByRole('heading', UNKNOWN_OUTCOME)).toBeVisible();
 }
 
 test.beforeEach(async ({ page, employee, signIn }) => {
@@ -70,9 +72,7 @@ test('a retry after a lost acknowledgement and a finished payout pays once', asy
   employee,
 }) => {
   const requestIds = recordRequestIds(page);
-  await dropNextAcknowledgement(page);
-  await getConfirmButton(page).click();
-  await expect(page.getByRole('heading', UNKNOWN_OUTCOME)).toBeVisible();
+  await confirmWithoutAcknowledgement(page);
   await expectSinglePayout(backend, employee, 1_000_00);
   // The listeners still work, so the app has received the advanced sequence.
   await expect(page.getByTestId('home-screen')).toContainText('Выплачено');
@@ -95,9 +95,7 @@ test('an unknown outcome survives a restart and resolves without a write', async
   employee,
 }) => {
   const requestIds = recordRequestIds(page);
-  await dropNextAcknowledgement(page);
-  await getConfirmButton(page).click();
-  await expect(page.getByRole('heading', UNKNOWN_OUTCOME)).toBeVisible();
+  await confirmWithoutAcknowledgement(page);
   await expectSinglePayout(backend, employee, 1_000_00);
 
   await page.reload();
